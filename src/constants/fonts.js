@@ -1,0 +1,5 @@
+export const FONTS = {
+  regular: 'IBMPlexSans-Regular',
+  strong: 'IBMPlexSans-SemiBold',
+  mono: 'IBMPlexMono-Medium',
+};

@@ -1,0 +1,74 @@
+// One slice for each stored key. An action may be applied twice, or to rows that were not yet read
+// when it was made (see persistence.js), so each names its rows by id.
+import { createSlice } from '@reduxjs/toolkit';
+import { MAX_HISTORY } from '../../constants/limits';
+import { DEFAULT_SETTINGS } from '../../constants/settings';
+
+const without = (rows, unwanted) => rows.filter(({ id }) => id !== unwanted);
+const removed = (rows, { payload: id }) => without(rows, id);
+
+/** Equal for "200" and "200.0", and across a unit switch. */
+const signature = ({ calcType, inputs: { choices, fields, material } }) =>
+  JSON.stringify([
+    calcType,
+    choices,
+    Object.entries(fields).map(([id, { value }]) => [id, value]),
+    material,
+  ]);
+
+export const settings = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
+});
+
+export const saved = createSlice({
+  name: 'saved',
+  initialState: [],
+  reducers: {
+    added: (rows, { payload: row }) => [row, ...without(rows, row.id)],
+    renamed: (rows, { payload: { id, name, updatedAt } }) =>
+      rows.map(row => (row.id === id ? { ...row, name, updatedAt } : row)),
+    removed,
+  },
+});
+
+export const history = createSlice({
+  name: 'history',
+  initialState: [],
+  reducers: {
+    recorded(rows, { payload: row }) {
+      const repeat = rows.length > 0 && signature(rows[0]) === signature(row);
+      return [row, ...without(repeat ? rows.slice(1) : rows, row.id)].slice(0, MAX_HISTORY);
+    },
+    cleared: (rows, { payload: ids }) => rows.filter(({ id }) => !ids.includes(id)),
+  },
+});
+
+export const materials = createSlice({
+  name: 'materials',
+  initialState: [],
+  reducers: {
+    put: (rows, { payload: material }) =>
+      rows.some(({ id }) => id === material.id)
+        ? rows.map(row => (row.id === material.id ? material : row))
+        : [...rows, material],
+    removed,
+  },
+});
+
+const unpinned = (rows, { payload }) => rows.filter(({ calcType }) => calcType !== payload);
+
+export const favorites = createSlice({
+  name: 'favorites',
+  initialState: [],
+  reducers: {
+    pinned: (rows, action) => [
+      ...unpinned(rows, action),
+      { calcType: action.payload, position: Math.max(-1, ...rows.map(row => row.position)) + 1 },
+    ],
+    unpinned,
+  },
+});
+
+export const USER_DATA = { settings, history, materials, favorites, saved };

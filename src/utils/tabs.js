@@ -1,0 +1,17 @@
+// All screens share one stack: the first tab's, with at most one other tab's on top of them. Back
+// therefore closes a screen and then returns to the first tab, where an open calculator still waits.
+export const TABS = ['calculators', 'saved', 'history', 'settings'];
+
+const isOtherTab = ({ name }) => TABS.indexOf(name) > 0;
+
+export const activeTab = routes => routes.find(isOtherTab)?.name ?? TABS[0];
+
+/** The stack after a tap on `tab`. A tap on the active tab goes to its first screen. */
+export function routesForTab(routes, tab) {
+  if (tab === activeTab(routes)) {
+    return routes.slice(0, routes.findIndex(({ name }) => name === tab) + 1);
+  }
+  const other = routes.findIndex(isOtherTab);
+  const firstTab = other < 0 ? routes : routes.slice(0, other);
+  return tab === TABS[0] ? firstTab : [...firstTab, { name: tab }];
+}
