@@ -1,0 +1,30 @@
+import { useEffect, useState } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { StatusBar, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { CrashScreen } from './screens/CrashScreen';
+import { Navigator } from './screens/Navigator';
+import { deviceStorage } from './utils/storage';
+import { openStore } from './utils/store';
+
+export default function App({ storage = deviceStorage }) {
+  const [{ store, ready }] = useState(() => openStore(storage));
+  const [started, setStarted] = useState(false);
+  useEffect(() => {
+    ready.then(() => setStarted(true));
+  }, [ready]);
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar barStyle="dark-content" />
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <ErrorBoundary FallbackComponent={CrashScreen}>{started && <Navigator />}</ErrorBoundary>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

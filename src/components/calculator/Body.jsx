@@ -1,0 +1,96 @@
+import { memo, useMemo } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+import { colors, space } from '../../constants/theme';
+import { useEvaluation } from '../../hooks/calculatorContext';
+import { useLayout } from '../../hooks/useLayout';
+import { Diagram } from '../diagrams/Diagram';
+import { Explanation } from './Explanation';
+import { FormActions } from './FormActions';
+import { Inputs } from './Inputs';
+import { Programs } from './Programs';
+import { ResultCard } from './ResultCard';
+import { TableHead, TableRow } from './Table';
+
+const SCROLLING = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'interactive' };
+
+const Top = memo(function Top({ withForm }) {
+  return (
+    <View style={styles.stack}>
+      {withForm && <Inputs />}
+      <ResultCard />
+      {withForm && <FormActions />}
+      <Programs />
+      {withForm && <Diagram />}
+      <TableHead />
+    </View>
+  );
+});
+
+const renderRow = ({ index }) => <TableRow index={index} />;
+const explanation = <Explanation />;
+
+/** A list, so that a long table renders only the rows near the screen. */
+const Results = memo(function Results({ withForm, tableLength, spaced }) {
+  const data = useMemo(
+    () => Array.from({ length: tableLength }, (_, index) => index),
+    [tableLength],
+  );
+  return (
+    <FlatList
+      {...SCROLLING}
+      testID="results"
+      style={styles.pane}
+      contentContainerStyle={styles.content}
+      data={data}
+      keyExtractor={String}
+      renderItem={renderRow}
+      initialNumToRender={8}
+      windowSize={2}
+      removeClippedSubviews={false}
+      ListHeaderComponent={<Top withForm={withForm} />}
+      ListFooterComponent={explanation}
+      ListFooterComponentStyle={spaced && styles.footer}
+    />
+  );
+});
+
+function ResultsPane({ withForm }) {
+  const { sheet } = useEvaluation();
+  return (
+    <Results
+      withForm={withForm}
+      tableLength={sheet?.table?.rows.length ?? 0}
+      spaced={withForm || Boolean(sheet)}
+    />
+  );
+}
+
+export function Body() {
+  const { wide } = useLayout();
+  return (
+    <View style={styles.body}>
+      {wide && (
+        <ScrollView
+          {...SCROLLING}
+          testID="inputs"
+          style={[styles.pane, styles.left]}
+          contentContainerStyle={[styles.content, styles.stack]}
+        >
+          <Inputs />
+          <FormActions />
+          <Diagram />
+        </ScrollView>
+      )}
+      <ResultsPane withForm={!wide} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, flexDirection: 'row' },
+  pane: { flex: 1 },
+  left: { borderRightWidth: 1, borderColor: colors.rule },
+  content: { padding: space.md },
+  stack: { gap: space.md },
+  footer: { marginTop: space.md },
+});

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, panel, size, space, type } from '../../constants/theme';
+import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { ChevronDown, ChevronUp } from '../icons';
+import { Touch } from '../Touch';
+
+/** Each formula with the user's own numbers. Inch formulas have other constants, so their own text. */
+function Working() {
+  const { display } = useTools();
+  const { steps = [], params } = useEvaluation().sheet?.working ?? {};
+  return steps.map(step => (
+    <Text key={step} testID={`working-${step}`} style={styles.working}>
+      {display.message(
+        { key: [`working.${display.unit}.${step}`, `working.${step}`], params },
+        display.brief,
+      )}
+    </Text>
+  ));
+}
+
+export function Explanation() {
+  const { t } = useTools().display;
+  const [open, setOpen] = useState(false);
+  const Chevron = open ? ChevronUp : ChevronDown;
+  return (
+    <View style={styles.panel}>
+      <Touch
+        testID="how"
+        label={t('calculator.how')}
+        aria-expanded={open}
+        onPress={() => setOpen(!open)}
+        style={styles.top}
+      >
+        <Text style={styles.title}>{t('calculator.how')}</Text>
+        <Chevron aria-hidden size={size.icon} color={colors.muted} />
+      </Touch>
+      {open && (
+        <View testID="how-text" style={styles.body}>
+          <Working />
+          {t('how')
+            .split('\n')
+            .map(paragraph => (
+              <Text key={paragraph} style={styles.paragraph}>
+                {paragraph}
+              </Text>
+            ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel,
+  top: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.md,
+  },
+  title: { ...type.strong, flex: 1 },
+  body: { gap: space.md, padding: space.md, paddingTop: 0 },
+  working: {
+    ...type.body,
+    fontSize: 15,
+    padding: space.sm,
+    backgroundColor: colors.ground,
+    borderRadius: size.radius,
+  },
+  paragraph: { ...type.body, fontSize: 15, color: colors.muted },
+});

@@ -1,0 +1,17 @@
+import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { InputGrid } from '../InputGrid';
+import { Notice } from '../Notice';
+import { SpeedRange } from './SpeedRange';
+
+const GAUGES = { speedRange: SpeedRange };
+
+export function Inputs() {
+  const { display, actions } = useTools();
+  const { inputs, formError } = useEvaluation();
+  return (
+    <>
+      <InputGrid inputs={inputs} display={display} actions={actions} gauges={GAUGES} />
+      {formError && <Notice testID="error-form" tone="error" text={formError} />}
+    </>
+  );
+}

@@ -1,0 +1,115 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, size, space, type } from '../../constants/theme';
+import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { lineOf, resultLine } from '../../utils/form/text';
+import { Button } from '../Button';
+import { Copy } from '../icons';
+import { CopyLine } from './CopyLine';
+
+const LONG_VALUE = 9;
+
+const Headline = memo(function Headline({ alone, caution, ...row }) {
+  const { id, label, symbol, value, suffix } = row;
+  return (
+    <View style={!alone && styles.pair}>
+      <Text style={[styles.label, !alone && styles.pairLabel, caution && styles.caution]}>
+        {alone ? label : (symbol ?? label)}
+      </Text>
+      <Text
+        testID={`result-${id}`}
+        style={[styles.value, (!alone || value.length > LONG_VALUE) && styles.small]}
+      >
+        {value}
+        <Text style={styles.unit}>{suffix}</Text>
+      </Text>
+    </View>
+  );
+});
+
+function Headlines() {
+  const { sheet, prompt } = useEvaluation();
+  const rows = sheet?.headline ?? [];
+  if (rows.length === 0) {
+    return (
+      <Text testID="prompt" numberOfLines={3} style={styles.prompt}>
+        {prompt}
+      </Text>
+    );
+  }
+  // The notice itself may be under the keyboard.
+  const caution = sheet.notices.some(({ tone }) => tone === 'caution');
+  return (
+    <CopyLine
+      label={rows.map(resultLine).join(', ')}
+      textOf={latest => latest.headline.map(({ id }) => lineOf(latest, id)).join('\n')}
+      style={styles.headlines}
+    >
+      {rows.map(row => (
+        <Headline key={row.id} {...row} alone={rows.length === 1} caution={caution} />
+      ))}
+    </CopyLine>
+  );
+}
+
+const CopyButton = memo(function CopyButton({ disabled }) {
+  const { display, actions } = useTools();
+  return (
+    <Button
+      testID="copy-all"
+      tone="signal"
+      icon={Copy}
+      title={display.t('calculator.copyAll')}
+      disabled={disabled}
+      onPress={actions.copyAll}
+      style={styles.copy}
+    />
+  );
+});
+
+function CopyAll() {
+  return <CopyButton disabled={!useEvaluation().sheet} />;
+}
+
+/** Outside the scrolling part, so it stays above the keyboard and the first tap on it counts. */
+export function Readout() {
+  const { t } = useTools().display;
+  return (
+    <View style={styles.readout}>
+      <View style={styles.row}>
+        <Headlines />
+        <CopyAll />
+      </View>
+      <Text testID="reference-only" style={styles.footer}>
+        {t('calculator.footer')}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  readout: {
+    backgroundColor: colors.readout,
+    paddingHorizontal: space.md,
+    paddingTop: space.sm,
+    paddingBottom: 6,
+    gap: space.xs,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.field + space.xs,
+  },
+  headlines: { flex: 1, justifyContent: 'center' },
+  pair: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  label: { ...type.label, lineHeight: 18, color: colors.onReadoutMuted },
+  caution: { color: colors.signal },
+  pairLabel: { minWidth: space.lg },
+  value: { ...type.headline, color: colors.onReadout, flexShrink: 1 },
+  small: { fontSize: type.value.fontSize, lineHeight: type.value.lineHeight },
+  unit: { ...type.label, fontWeight: '400', color: colors.onReadoutMuted },
+  prompt: { ...type.body, fontSize: 15, lineHeight: 20, flex: 1, color: colors.onReadout },
+  copy: { width: '38%', maxWidth: 220 },
+  footer: { ...type.caption, color: colors.onReadoutMuted },
+});

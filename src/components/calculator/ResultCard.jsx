@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { colors, space, type } from '../../constants/theme';
+import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { lineOf, resultLine } from '../../utils/form/text';
+import { Notice } from '../Notice';
+import { Card } from './Card';
+import { CopyLine } from './CopyLine';
+
+const ResultRow = memo(function ResultRow({ inReadout, ...row }) {
+  const { id, label, symbol, value, suffix } = row;
+  return (
+    <CopyLine
+      testID={`line-${id}`}
+      label={resultLine(row)}
+      textOf={sheet => lineOf(sheet, id)}
+      style={styles.row}
+    >
+      <Text style={styles.label}>
+        {label}
+        {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
+      </Text>
+      <Text testID={inReadout ? undefined : `result-${id}`} style={styles.value}>
+        {value}
+        <Text style={styles.unit}>{suffix}</Text>
+      </Text>
+    </CopyLine>
+  );
+});
+
+export function ResultCard() {
+  const { t } = useTools().display;
+  const { sheet } = useEvaluation();
+  return (
+    sheet && (
+      <>
+        <Card title={t('calculator.results')} aside={t('calculator.holdToCopy')}>
+          {sheet.rows.map(row => (
+            <ResultRow key={row.id} {...row} inReadout={sheet.headline.includes(row)} />
+          ))}
+        </Card>
+        {sheet.notices.map(({ id, tone, text }) => (
+          <Notice key={id} testID={`notice-${id}`} tone={tone} text={text} />
+        ))}
+      </>
+    )
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderTopWidth: 1,
+    borderColor: colors.rule,
+  },
+  label: { ...type.label, flex: 1 },
+  symbol: { ...type.heading, color: colors.ink },
+  value: { ...type.value, maxWidth: '70%', textAlign: 'right' },
+  unit: { ...type.label, fontWeight: '400' },
+});

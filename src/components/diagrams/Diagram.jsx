@@ -1,0 +1,11 @@
+import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { RpmChart } from './RpmChart';
+
+const KINDS = { rpmChart: RpmChart };
+
+export function Diagram() {
+  const { display } = useTools();
+  const diagram = useEvaluation().sheet?.diagram;
+  const Drawing = KINDS[diagram?.kind];
+  return Drawing && <Drawing {...diagram} display={display} />;
+}

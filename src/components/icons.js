@@ -1,0 +1,21 @@
+// Each by its own path: Metro would bundle every icon for the root import.
+export { default as Bookmark } from 'lucide-react-native/icons/bookmark';
+export { default as Calculator } from 'lucide-react-native/icons/calculator';
+export { default as Check } from 'lucide-react-native/icons/check';
+export { default as ChevronDown } from 'lucide-react-native/icons/chevron-down';
+export { default as ChevronLeft } from 'lucide-react-native/icons/chevron-left';
+export { default as ChevronRight } from 'lucide-react-native/icons/chevron-right';
+export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
+export { default as Clock } from 'lucide-react-native/icons/rotate-ccw-clock';
+export { default as Copy } from 'lucide-react-native/icons/copy';
+export { default as Info } from 'lucide-react-native/icons/info';
+export { default as More } from 'lucide-react-native/icons/ellipsis-vertical';
+export { default as Pencil } from 'lucide-react-native/icons/pencil';
+export { default as Plus } from 'lucide-react-native/icons/plus';
+export { default as Reset } from 'lucide-react-native/icons/rotate-ccw';
+export { default as Search } from 'lucide-react-native/icons/search';
+export { default as Settings } from 'lucide-react-native/icons/settings';
+export { default as Star } from 'lucide-react-native/icons/star';
+export { default as Trash } from 'lucide-react-native/icons/trash-2';
+export { default as Warning } from 'lucide-react-native/icons/triangle-alert';
+export { default as X } from 'lucide-react-native/icons/x';

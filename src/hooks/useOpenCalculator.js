@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { findCalculator } from '../utils/calculators';
+import { storedForm } from '../utils/form/edits';
+import { useToast } from './useToast';
+
+/** Gives `open(calculatorId, row)`, where `row` is one from Saved or History, if any. */
+export function useOpenCalculator() {
+  const navigation = useNavigation();
+  const toast = useToast();
+  return useCallback(
+    (id, row) => {
+      if (!findCalculator(id)) {
+        toast('needsNewerApp', true);
+        return;
+      }
+      // One calculator is open at a time, so that two cannot disagree about the last inputs.
+      const others = navigation.getState().routes.filter(({ name }) => name !== 'calculator');
+      navigation.reset({
+        index: others.length,
+        routes: [...others, { name: 'calculator', params: { id, form: row && storedForm(row) } }],
+      });
+    },
+    [navigation, toast],
+  );
+}

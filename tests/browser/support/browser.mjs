@@ -1,0 +1,80 @@
+// Serves dist/ from a subfolder of a local server, and opens it in Chromium.
+import { execFileSync } from 'node:child_process';
+import { chromium } from 'playwright-core';
+import { preview } from 'vite';
+
+export const SIZES = {
+  small: { width: 320, height: 568 },
+  phone: { width: 390, height: 844 },
+  sideways: { width: 844, height: 390 },
+  tablet: { width: 820, height: 1180 },
+};
+
+export async function launch() {
+  const server = await preview({
+    base: '/some/folder/',
+    preview: { host: '127.0.0.1', port: 0 },
+    logLevel: 'silent',
+  });
+  const [url] = server.resolvedUrls.local;
+  const browser = await chromium.launch({
+    executablePath:
+      process.env.CHROMIUM ?? execFileSync('which', ['chromium'], { encoding: 'utf8' }).trim(),
+    args: ['--disable-gpu', '--disable-quic'],
+  });
+
+  /** A fresh install. `problems` collects page errors, and requests made after the app has loaded. */
+  async function open({ size = 'phone', offline = true, ...options } = {}) {
+    const context = await browser.newContext({
+      viewport: SIZES[size],
+      locale: 'en-US',
+      hasTouch: true,
+      permissions: ['clipboard-read', 'clipboard-write'],
+      ...options,
+    });
+    context.setDefaultTimeout(15000);
+    const page = await context.newPage();
+    const problems = [];
+    page.on('pageerror', error => problems.push(error.message));
+    page.on('console', message => message.type() === 'error' && problems.push(message.text()));
+    await page.goto(url);
+    await page.getByTestId('tile-cutting').waitFor();
+    if (offline) {
+      page.on('request', request => problems.push(`Requested ${request.url()}`));
+      await context.setOffline(true);
+    }
+    return { page, problems, ...driver(page), close: () => context.close() };
+  }
+
+  return { open, close: () => Promise.all([browser.close(), server.close()]) };
+}
+
+function driver(page) {
+  // Screens lower in the stack stay in the page, hidden.
+  const find = id => page.getByTestId(id).filter({ visible: true });
+  const tap = async (...ids) => {
+    for (const id of ids) {
+      await find(id).first().tap();
+    }
+  };
+  return {
+    find,
+    tap,
+    text: id => find(id).first().innerText(),
+    clipboard: () => page.evaluate(() => navigator.clipboard.readText()),
+    async fill(fields) {
+      for (const [id, text] of Object.entries(fields)) {
+        await find(`field-${id}`).fill(text);
+      }
+    },
+    async choose(choices) {
+      for (const [id, value] of Object.entries(choices)) {
+        if ((await find(`picker-${id}`).count()) > 0) {
+          await tap(`picker-${id}`);
+          await find('picker-search').fill(value.replace(/^([a-z]+)-(\w+).*/, '$1 $2'));
+        }
+        await tap(`choice-${id}-${value}`);
+      }
+    },
+  };
+}
