@@ -1,7 +1,8 @@
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { ProfileDiagram } from './ProfileDiagram';
 import { RpmChart } from './RpmChart';
 
-const KINDS = { rpmChart: RpmChart };
+const KINDS = { rpmChart: RpmChart, profile: ProfileDiagram };
 
 export function Diagram() {
   const { display } = useTools();

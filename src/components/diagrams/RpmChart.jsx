@@ -1,8 +1,8 @@
 import { colors } from '../../constants/theme';
 import { clamp } from '../../utils/maths';
 import { fromMetric, toMetric } from '../../utils/units';
-import { Card } from '../calculator/Card';
-import { Canvas, Dots, HEIGHT, Label, Stroke, through, WIDTH } from './canvas';
+import { Dots, HEIGHT, Label, Stroke, through, WIDTH } from './canvas';
+import { DiagramCard } from './DiagramCard';
 
 const PLOT = { left: 52, right: WIDTH - 20, top: 28, bottom: HEIGHT - 42 };
 const CURVE_STEPS = 24;
@@ -38,70 +38,60 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
   const onFlat = askedRpm > rpm;
 
   return (
-    <Card testID="diagram" title={t('chart.title')}>
-      <Canvas label={t('chart.title')}>
-        <Stroke
-          color={colors.stock}
-          d={speeds.map(tick => `M${PLOT.left} ${y(tick)}H${PLOT.right}`).join('')}
-        />
-        <Stroke
-          color={colors.edge}
-          d={`M${PLOT.left} ${PLOT.top}V${PLOT.bottom}H${PLOT.right}${diameters.map(tick => `M${x(tick)} ${PLOT.bottom}v4`).join('')}`}
-        />
-        {speeds.map((tick, index) => (
-          <Label key={index} x={PLOT.left - 6} y={y(tick) + 4} anchor="end">
-            {display.brief(tick, 'rpm')}
-          </Label>
-        ))}
-        {diameters.map((tick, index) => (
-          <Label key={index} x={x(tick)} y={PLOT.bottom + 17}>
-            {display.brief(tick, 'length')}
-          </Label>
-        ))}
-        <Label
-          x={12}
-          y={14}
-          anchor="start"
-        >{`${t('labels.rpm')} (${display.unitOf('rpm')})`}</Label>
-        <Label
-          x={PLOT.right}
-          y={HEIGHT - 9}
-          anchor="end"
-        >{`${t('labels.diameter')} (${display.unitOf('length')})`}</Label>
-        {maxRpm && (
-          <>
-            <Stroke color={colors.edge} dash="3 4" d={through(curve(constant / topSpeed, knee))} />
-            <Stroke
-              color={colors.caution}
-              dash="3 4"
-              d={`M${x(knee)} ${y(maxRpm)}V${PLOT.bottom}`}
-            />
-            <Label
-              x={clamp(x(knee) + 4, 0, PLOT.right - 100)}
-              y={y(maxRpm) - 7}
-              anchor="start"
-              color={colors.caution}
-            >
-              {t('chart.clamp', { diameter: display.rough(knee, 'length') })}
-            </Label>
-          </>
-        )}
-        <Stroke
-          color={colors.accent}
-          width={2.5}
-          d={through([...flatTop, ...curve(knee, lastDiameter)])}
-        />
-        <Dots points={[now]} color={colors.ink} size={11} />
-        <Label
-          x={onFlat ? clamp(now.x, PLOT.left + 22, WIDTH) : now.x + 9}
-          y={onFlat || now.y - y(maxRpm) < 22 ? now.y + 20 : now.y - 8}
-          anchor={onFlat ? 'middle' : 'start'}
-          color={colors.ink}
-          strong
-        >
-          {display.number(rpm, 'rpm')}
+    <DiagramCard display={display} title={t('chart.title')}>
+      <Stroke
+        color={colors.stock}
+        d={speeds.map(tick => `M${PLOT.left} ${y(tick)}H${PLOT.right}`).join('')}
+      />
+      <Stroke
+        color={colors.edge}
+        d={`M${PLOT.left} ${PLOT.top}V${PLOT.bottom}H${PLOT.right}${diameters.map(tick => `M${x(tick)} ${PLOT.bottom}v4`).join('')}`}
+      />
+      {speeds.map((tick, index) => (
+        <Label key={index} x={PLOT.left - 6} y={y(tick) + 4} anchor="end">
+          {display.brief(tick, 'rpm')}
         </Label>
-      </Canvas>
-    </Card>
+      ))}
+      {diameters.map((tick, index) => (
+        <Label key={index} x={x(tick)} y={PLOT.bottom + 17}>
+          {display.brief(tick, 'length')}
+        </Label>
+      ))}
+      <Label x={12} y={14} anchor="start">{`${t('labels.rpm')} (${display.unitOf('rpm')})`}</Label>
+      <Label
+        x={PLOT.right}
+        y={HEIGHT - 9}
+        anchor="end"
+      >{`${t('labels.diameter')} (${display.unitOf('length')})`}</Label>
+      {maxRpm && (
+        <>
+          <Stroke color={colors.edge} dash="3 4" d={through(curve(constant / topSpeed, knee))} />
+          <Stroke color={colors.caution} dash="3 4" d={`M${x(knee)} ${y(maxRpm)}V${PLOT.bottom}`} />
+          <Label
+            x={clamp(x(knee) + 4, 0, PLOT.right - 100)}
+            y={y(maxRpm) - 7}
+            anchor="start"
+            color={colors.caution}
+          >
+            {t('chart.clamp', { diameter: display.rough(knee, 'length') })}
+          </Label>
+        </>
+      )}
+      <Stroke
+        color={colors.accent}
+        width={2.5}
+        d={through([...flatTop, ...curve(knee, lastDiameter)])}
+      />
+      <Dots points={[now]} color={colors.ink} size={11} />
+      <Label
+        x={onFlat ? clamp(now.x, PLOT.left + 22, WIDTH) : now.x + 9}
+        y={onFlat || now.y - y(maxRpm) < 22 ? now.y + 20 : now.y - 8}
+        anchor={onFlat ? 'middle' : 'start'}
+        color={colors.ink}
+        strong
+      >
+        {display.number(rpm, 'rpm')}
+      </Label>
+    </DiagramCard>
   );
 }

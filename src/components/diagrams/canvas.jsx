@@ -57,6 +57,24 @@ export function Label({ x, y, anchor = 'middle', color = colors.muted, strong, c
   );
 }
 
+/** Two arrows from a corner, to the right and up. */
+export function Axes({ x, y, across, up }) {
+  return (
+    <>
+      <Stroke
+        color={colors.muted}
+        d={`M${x - 3} ${y - 21}l3-5 3 5M${x} ${y - 26}V${y}h26m-5-3l5 3-5 3`}
+      />
+      <Label x={x + 30} y={y + 4} anchor="start">
+        {across}
+      </Label>
+      <Label x={x + 7} y={y - 19} anchor="start">
+        {up}
+      </Label>
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
   canvas: { width: '100%', maxWidth: 440, aspectRatio: WIDTH / HEIGHT, alignSelf: 'center' },
 });

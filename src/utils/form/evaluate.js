@@ -3,7 +3,9 @@ import { readInputs } from './readInputs';
 import { createSheet } from './sheet';
 
 function listing(key, inputs, { t }) {
-  const names = inputs.map(({ label }) => label).join(t('listSeparator'));
+  const names = inputs
+    .map(({ label, input }) => (input.symbol ? `${label} ${input.symbol}` : label))
+    .join(t('listSeparator'));
   return names ? t(key, { names }) : undefined;
 }
 

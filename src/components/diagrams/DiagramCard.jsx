@@ -1,0 +1,15 @@
+import { Card } from '../calculator/Card';
+import { Canvas } from './canvas';
+
+export function DiagramCard({
+  display: { t },
+  title = t('calculator.diagram'),
+  stretched,
+  children,
+}) {
+  return (
+    <Card testID="diagram" title={title} aside={stretched && t('calculator.notToScale')}>
+      <Canvas label={title}>{children}</Canvas>
+    </Card>
+  );
+}
