@@ -9,6 +9,7 @@ const unconverted = unit => ({ mm: unit, inch: unit });
 /**
  * `mm` and `inch` name the unit in each mode, and `inchSize` is one inch-mode unit in mm-mode units.
  * `significant` values take extra places when small. `places` overrides the decimals setting.
+ * A value that rounds up to its `fullTurn` shows as 0.
  */
 export const QUANTITIES = {
   length: { ...linear, significant: true },
@@ -26,7 +27,7 @@ export const QUANTITIES = {
   pounds: { ...unconverted('lb'), significant: true },
   density: { ...unconverted('gPerCm3'), significant: true },
   angle: { ...unconverted('degree'), significant: true },
-  direction: unconverted('degree'),
+  direction: { ...unconverted('degree'), fullTurn: 360 },
   percent: unconverted('percent'),
   tpi: unconverted('tpi'),
   rpm: { ...unconverted('rpm'), whole: true },

@@ -10,10 +10,13 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
   const withSeparator = text => (separator === 'comma' ? text.replace('.', ',') : text);
 
   function number(value, quantity) {
-    const { whole, places, significant, plusSign } = QUANTITIES[quantity];
+    const { whole, places, significant, plusSign, fullTurn } = QUANTITIES[quantity];
     const shown = fromMetric(value, quantity, unit);
     const most = significant ? placesFor(shown, RESULT_DIGITS, decimals) : decimals;
     const text = formatNumber(shown, ...(whole ? [0] : (places?.[unit] ?? [decimals, most])));
+    if (fullTurn && Number(text) === fullTurn) {
+      return number(0, quantity);
+    }
     return withSeparator(plusSign && Number(text) > 0 ? `+${text}` : text);
   }
 

@@ -1,8 +1,15 @@
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { HolesDiagram } from './HolesDiagram';
 import { ProfileDiagram } from './ProfileDiagram';
 import { RpmChart } from './RpmChart';
+import { TriangleDiagram } from './TriangleDiagram';
 
-const KINDS = { rpmChart: RpmChart, profile: ProfileDiagram };
+const KINDS = {
+  rpmChart: RpmChart,
+  profile: ProfileDiagram,
+  triangle: TriangleDiagram,
+  holes: HolesDiagram,
+};
 
 export function Diagram() {
   const { display } = useTools();

@@ -1,0 +1,90 @@
+export default {
+  en: {
+    name: 'Triangle',
+    hint: 'Sides, angles and area',
+    keywords: 'trig trigonometry sine cosine tangent right hypotenuse pythagoras',
+    labels: {
+      mode: 'Known (S side, A angle)',
+      sideA: 'Side',
+      sideB: 'Side',
+      sideC: 'Side',
+      hypotenuse: 'Hypotenuse',
+      angleA: 'Angle',
+      angleB: 'Angle',
+      angleC: 'Angle',
+      area: 'Area',
+      sideA2: '2nd side',
+      sideB2: '2nd side',
+      sideC2: '2nd side',
+      angleA2: '2nd angle',
+      angleB2: '2nd angle',
+      angleC2: '2nd angle',
+      area2: '2nd area',
+    },
+    options: {
+      mode: { right: 'Right', sss: 'SSS', sas: 'SAS', asa: 'ASA', aas: 'AAS', ssa: 'SSA' },
+    },
+    prompts: { anyTwo: 'Enter any two values, with a side among them' },
+    notices: {
+      ambiguous:
+        'Two triangles fit these values. The rows marked 2nd are the other one, dashed in the diagram. Check which one your drawing shows.',
+    },
+    errors: {
+      impossible: 'No such triangle: each side must be shorter than the other two together.',
+      anglesTooLarge: 'A and B must add up to less than 180°.',
+      mustBeLongest: 'No such triangle: with A at 90° or more, a must be longer than b.',
+      cannotReach: 'No such triangle: a must be at least {{min}} to reach side c.',
+      shortHypotenuse: 'The hypotenuse must be the longest side.',
+      needsSide: 'Angles alone give no size. Enter a side.',
+    },
+    how: `Sides a, b and c lie opposite angles A, B and C. In a right triangle C is 90°, so c² = a² + b² and tan A = a ÷ b.
+Law of sines: a ÷ sin A = b ÷ sin B = c ÷ sin C. Law of cosines: c² = a² + b² − 2ab × cos C. Area = ab × sin C ÷ 2.
+Two sides and an angle that is not between them (SSA) may fit no triangle, one or two.`,
+  },
+  zh: {
+    name: '三角形',
+    hint: '边长、角度、面积',
+    keywords: '三角函数 直角 勾股 正弦 余弦 正切 斜边',
+    labels: {
+      mode: '已知条件',
+      sideA: '边',
+      sideB: '边',
+      sideC: '边',
+      hypotenuse: '斜边',
+      angleA: '角',
+      angleB: '角',
+      angleC: '角',
+      area: '面积',
+      sideA2: '第二解 边',
+      sideB2: '第二解 边',
+      sideC2: '第二解 边',
+      angleA2: '第二解 角',
+      angleB2: '第二解 角',
+      angleC2: '第二解 角',
+      area2: '第二解 面积',
+    },
+    options: {
+      mode: {
+        right: '直角',
+        sss: '边边边',
+        sas: '边角边',
+        asa: '角边角',
+        aas: '角角边',
+        ssa: '边边角',
+      },
+    },
+    prompts: { anyTwo: '请输入任意两项，其中至少一条边' },
+    notices: { ambiguous: '有两个三角形符合条件。第二解在图中以虚线表示，请对照图纸选用。' },
+    errors: {
+      impossible: '无法构成三角形：任意一边必须小于另两边之和。',
+      anglesTooLarge: 'A 与 B 之和必须小于 180°。',
+      mustBeLongest: '无法构成三角形：A 不小于 90° 时，a 必须大于 b。',
+      cannotReach: '无法构成三角形：a 至少要 {{min}} 才能与 c 边相交。',
+      shortHypotenuse: '斜边必须是最长的边。',
+      needsSide: '只有角度无法确定大小，请输入一条边。',
+    },
+    how: `边 a、b、c 分别是角 A、B、C 的对边。直角三角形中 C = 90°，c² = a² + b²，tan A = a ÷ b。
+正弦定理：a ÷ sin A = b ÷ sin B = c ÷ sin C。余弦定理：c² = a² + b² − 2ab × cos C。面积 = ab × sin C ÷ 2。
+已知两边和其中一边的对角（边边角）时，可能无解、一解或两解。`,
+  },
+};

@@ -1,0 +1,57 @@
+import strings from '../../constants/strings/acrossCorners';
+import { choice, field, is, result } from '../form/declare';
+import { cos } from '../maths';
+
+// With an odd count no two flats face each other, so the size is the inscribed circle's.
+const isOdd = ({ sides }) => sides % 2 === 1;
+
+function compute(values) {
+  const { shape, sides = 6, acrossFlats, width, height } = values;
+  const headline = ['acrossCorners'];
+  if (shape === 'rectangle') {
+    const diagonal = Math.hypot(width, height);
+    return {
+      results: {
+        acrossCorners: diagonal,
+        acrossFlats: Math.min(width, height),
+        circumscribed: diagonal,
+      },
+      labels: { acrossFlats: 'narrowSide' },
+      headline,
+    };
+  }
+  const circumscribed = acrossFlats / cos(180 / sides);
+  const odd = isOdd(values);
+  return {
+    results: {
+      acrossCorners: odd ? circumscribed * cos(90 / sides) : circumscribed,
+      acrossFlats,
+      circumscribed,
+    },
+    labels: odd ? { acrossFlats: 'inscribed', acrossCorners: 'longestDiagonal' } : undefined,
+    headline,
+  };
+}
+
+export default {
+  id: 'acrossCorners',
+  strings,
+  glyph: 'M2 16L9 4h14l7 12-7 12H9zM6 16h20M9 13l-3 3 3 3M23 13l3 3-3 3',
+  inputs: [
+    choice('shape', ['hexagon', 'rectangle', 'polygon']),
+    field('sides', 'count', { symbol: 'n', min: 3, max: 360, when: is('shape', 'polygon') }),
+    field('acrossFlats', 'length', {
+      symbol: 'S',
+      label: values => (isOdd(values) ? 'inscribed' : 'acrossFlats'),
+      when: is('shape', 'hexagon', 'polygon'),
+    }),
+    field('width', 'length', { symbol: 'W', when: is('shape', 'rectangle') }),
+    field('height', 'length', { symbol: 'H', when: is('shape', 'rectangle') }),
+  ],
+  results: {
+    acrossCorners: result('length'),
+    acrossFlats: result('length'),
+    circumscribed: result('length'),
+  },
+  compute,
+};

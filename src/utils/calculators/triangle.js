@@ -1,0 +1,71 @@
+import strings from '../../constants/strings/triangle';
+import { choice, field, is, result } from '../form/declare';
+import { notice } from '../messages';
+import { aas, asa, right, sas, ssa, sss } from '../solveTriangle';
+
+const PARTS = {
+  sideA: result('length', 'a'),
+  sideB: result('length', 'b'),
+  sideC: result('length', 'c'),
+  angleA: result('angle', 'A'),
+  angleB: result('angle', 'B'),
+  angleC: result('angle', 'C'),
+};
+const ANSWER = { ...PARTS, area: result('area') };
+
+const MODES = {
+  right: { solve: right, takes: ['sideA', 'sideB', 'sideC', 'angleA', 'angleB'] },
+  sss: { solve: sss, takes: ['sideA', 'sideB', 'sideC'] },
+  sas: { solve: sas, takes: ['sideA', 'sideB', 'angleC'] },
+  asa: { solve: asa, takes: ['angleA', 'angleB', 'sideC'] },
+  aas: { solve: aas, takes: ['angleA', 'angleB', 'sideA'] },
+  ssa: { solve: ssa, takes: ['sideA', 'sideB', 'angleA'] },
+};
+
+const asSecond = (answer, change = value => value) =>
+  Object.fromEntries(Object.entries(answer).map(([id, value]) => [`${id}2`, change(value)]));
+
+function fieldsOf(mode) {
+  const isRight = mode === 'right';
+  return MODES[mode].takes.map(id => {
+    const { quantity, symbol } = PARTS[id];
+    return field(id, quantity, {
+      symbol,
+      when: is('mode', mode),
+      anyOf: isRight,
+      label: isRight && id === 'sideC' ? 'hypotenuse' : id,
+      below: quantity === 'angle' ? (isRight ? 90 : 180) : undefined,
+    });
+  });
+}
+
+function compute(values) {
+  const answers = MODES[values.mode].solve(values);
+  const [first, second] = answers;
+  if (!first) {
+    return { prompt: { key: 'prompts.anyTwo' } };
+  }
+  return {
+    results: { ...first, ...(second && asSecond(second)) },
+    labels: values.mode === 'right' ? { sideC: 'hypotenuse' } : undefined,
+    headline: second
+      ? ['sideC', 'sideC2']
+      : Object.keys(PARTS)
+          .filter(id => !values[id])
+          .slice(0, 2),
+    notices: [second && notice('ambiguous', undefined, 'caution')],
+    diagram: { kind: 'triangle', answers },
+  };
+}
+
+export default {
+  id: 'triangle',
+  strings,
+  glyph: 'M3 26h25V6zM23 26v-5h5M11.5 26a8.5 8.5 0 0 0-1.9-5.3',
+  inputs: [choice('mode', Object.keys(MODES)), ...Object.keys(MODES).flatMap(fieldsOf)],
+  results: {
+    ...ANSWER,
+    ...asSecond(ANSWER, ({ quantity, symbol }) => result(quantity, symbol && `${symbol}₂`)),
+  },
+  compute,
+};
