@@ -1,5 +1,5 @@
 import { memo, useCallback, useRef, useState } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { space, type } from '../constants/theme';
 import { optionLabel } from '../utils/form/readInputs';
 import { Choice } from './Choice';
@@ -30,10 +30,12 @@ const ChoiceInput = memo(function ChoiceInput({ input, label, options, option, d
 const Cell = memo(function Cell({ register, Gauge, ...props }) {
   const { input, label, display } = props;
   const ref = useCallback(field => register(input.id, field), [register, input.id]);
+  // Where two will not fit with room for their digits, each takes a row.
+  const minWidth = (input.signed ? 170 : 125) * useWindowDimensions().fontScale;
   const half = (input.kind === 'field' && !input.wide) || input.narrow;
   return (
     <>
-      <View style={[styles.cell, half && styles.half]}>
+      <View style={[styles.cell, half && styles.half, half && { minWidth }]}>
         {input.kind === 'field' && <NumberField {...props} ref={ref} />}
         {input.kind !== 'field' && !input.implied && <FieldLabel label={label} />}
         {input.kind === 'choice' && <ChoiceInput {...props} />}
@@ -41,7 +43,7 @@ const Cell = memo(function Cell({ register, Gauge, ...props }) {
         {Gauge && <Gauge />}
       </View>
       {input.hint && (
-        <View style={[styles.cell, styles.half, styles.hint]}>
+        <View style={[styles.cell, styles.half, styles.hint, { minWidth }]}>
           <Text style={styles.hintText}>{display.t(`hints.${input.id}`)}</Text>
         </View>
       )}
@@ -93,7 +95,7 @@ export function InputGrid({ inputs, display, actions, gauges }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.xs },
   cell: { width: '100%', paddingHorizontal: space.xs },
-  half: { width: '50%' },
-  hint: { justifyContent: 'center', paddingTop: space.xl },
+  half: { width: '50%', flexGrow: 1 },
+  hint: { justifyContent: 'flex-end', paddingBottom: space.xs },
   hintText: type.caption,
 });

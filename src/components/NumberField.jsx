@@ -3,8 +3,11 @@ import { StyleSheet, Text, TextInput } from 'react-native';
 import { TYPING_PAUSE_MS } from '../constants/limits';
 import { QUANTITIES } from '../constants/quantities';
 import { colors, size, space, type } from '../constants/theme';
+import { useFittedFont } from '../hooks/useFittedFont';
 import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
 import { Touch } from './Touch';
+
+const FIT = { min: 13, max: type.input.fontSize, padding: space.md };
 
 /** Holds back an error that the next key may mend. */
 function useErrorDue(text, waitFor, typing) {
@@ -27,6 +30,7 @@ export const NumberField = memo(function NumberField(props) {
   const [focused, setFocused] = useState(false);
   const [typing, setTyping] = useState(false);
   const shownError = useErrorDue(text, waitFor, typing) && error;
+  const { fontSize, onLayout } = useFittedFont(text.length || (defaultText?.length ?? 0), FIT);
   const unit = display.unitOf(input.quantity);
   useImperativeHandle(ref, () => ({ focus: () => box.current.focus() }), []);
 
@@ -76,17 +80,14 @@ export const NumberField = memo(function NumberField(props) {
             setTyping(true);
             actions.type(input, typed);
           }}
+          onLayout={onLayout}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);
             setTyping(false);
           }}
           onSubmitEditing={() => onNext?.(input.id)}
-          style={[
-            styles.input,
-            text === '' && !defaultText && styles.empty,
-            text.length > 7 && styles.long,
-          ]}
+          style={[styles.input, text === '' && !defaultText ? styles.empty : { fontSize }]}
         />
         <Text style={styles.unit}>{unit}</Text>
       </FieldBox>
@@ -106,7 +107,7 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   empty: { ...type.label, fontWeight: '400', lineHeight: undefined },
-  long: { fontSize: 17 },
+
   unit: { ...type.label, paddingLeft: space.xs, paddingRight: space.sm },
   sign: {
     alignSelf: 'stretch',

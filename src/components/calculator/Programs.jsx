@@ -2,10 +2,13 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, panel, size, space, type } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useFittedFont } from '../../hooks/useFittedFont';
 import { programNote } from '../../utils/form/text';
 import { Button } from '../Button';
 import { Copy } from '../icons';
 import { SettingChoice } from '../SettingChoice';
+
+const FIT = { min: 13, max: type.program.fontSize, padding: 2 * space.md };
 
 const ProgramTop = memo(function ProgramTop({ id, title }) {
   const { display, actions } = useTools();
@@ -29,12 +32,28 @@ const ProgramTop = memo(function ProgramTop({ id, title }) {
 
 const ProgramPanel = memo(function ProgramPanel({ id, title, text }) {
   const commentsEnd = text.search(/^[^(]/m);
+  const blocks = text.slice(commentsEnd).split('\n');
+  const { fontSize, columns, onLayout } = useFittedFont(
+    Math.max(...blocks.map(({ length }) => length)),
+    FIT,
+  );
+  // A block that must still wrap is tinted, so that its tail is not typed in as a block of its own.
+  const body = blocks.flatMap((block, index) => [
+    index > 0 && '\n',
+    block.length > columns ? (
+      <Text key={index} style={styles.wrapped}>
+        {block}
+      </Text>
+    ) : (
+      block
+    ),
+  ]);
   return (
     <View style={styles.panel}>
       <ProgramTop id={id} title={title} />
-      <Text testID={`program-${id}`} style={styles.code}>
+      <Text testID={`program-${id}`} style={[styles.code, { fontSize }]} onLayout={onLayout}>
         <Text style={styles.comments}>{text.slice(0, commentsEnd)}</Text>
-        {text.slice(commentsEnd)}
+        {body}
       </Text>
     </View>
   );
@@ -69,5 +88,6 @@ const styles = StyleSheet.create({
   title: { ...type.heading, flex: 1 },
   copy: { minHeight: size.target, paddingHorizontal: space.md },
   code: { ...type.program, padding: space.md },
+  wrapped: { backgroundColor: colors.accentSoft },
   comments: { fontSize: 12, color: colors.muted },
 });

@@ -2,27 +2,28 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
-import { lineOf, resultLine } from '../../utils/form/text';
+import { lineOf, resultLine, shortName } from '../../utils/form/text';
 import { Button } from '../Button';
 import { Copy } from '../icons';
+import { Amount } from './Amount';
 import { CopyLine } from './CopyLine';
 
-const LONG_VALUE = 9;
+const LONG_VALUE = 7;
 
 const Headline = memo(function Headline({ alone, caution, ...row }) {
-  const { id, label, symbol, value, suffix } = row;
+  const { id, label, value, suffix } = row;
   return (
     <View style={!alone && styles.pair}>
       <Text style={[styles.label, !alone && styles.pairLabel, caution && styles.caution]}>
-        {alone ? label : (symbol ?? label)}
+        {alone ? label : shortName(row)}
       </Text>
-      <Text
+      <Amount
         testID={`result-${id}`}
+        value={value}
+        suffix={suffix}
+        unitStyle={styles.unit}
         style={[styles.value, (!alone || value.length > LONG_VALUE) && styles.small]}
-      >
-        {value}
-        <Text style={styles.unit}>{suffix}</Text>
-      </Text>
+      />
     </View>
   );
 });
@@ -102,7 +103,7 @@ const styles = StyleSheet.create({
     minHeight: size.field + space.xs,
   },
   headlines: { flex: 1, justifyContent: 'center' },
-  pair: { flexDirection: 'row', alignItems: 'baseline', gap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   label: { ...type.label, lineHeight: 18, color: colors.onReadoutMuted },
   caution: { color: colors.signal },
   pairLabel: { minWidth: space.lg },

@@ -4,6 +4,7 @@ import { colors, space, type } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
 import { lineOf, resultLine } from '../../utils/form/text';
 import { Notice } from '../Notice';
+import { Amount } from './Amount';
 import { Card } from './Card';
 import { CopyLine } from './CopyLine';
 
@@ -20,10 +21,13 @@ const ResultRow = memo(function ResultRow({ inReadout, ...row }) {
         {label}
         {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
       </Text>
-      <Text testID={inReadout ? undefined : `result-${id}`} style={styles.value}>
-        {value}
-        <Text style={styles.unit}>{suffix}</Text>
-      </Text>
+      <Amount
+        testID={inReadout ? undefined : `result-${id}`}
+        value={value}
+        suffix={suffix}
+        style={styles.value}
+        unitStyle={styles.unit}
+      />
     </CopyLine>
   );
 });

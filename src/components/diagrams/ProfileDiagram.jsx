@@ -71,7 +71,7 @@ export function ProfileDiagram({ start, end, centre, bore, display }) {
       {Object.entries(points).map(([name, point], index) => (
         <PointLabel
           key={name}
-          name={display.t(`labels.${name}X`)}
+          name={display.t(`points.${name}`)}
           point={point}
           at={placed[index]}
           left={placed[index] === left}

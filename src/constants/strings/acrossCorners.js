@@ -6,11 +6,11 @@ export default {
     labels: {
       sides: 'Sides',
       height: 'Height',
-      inscribed: 'Inscribed Ø',
+      inscribed: 'Inscribed dia.',
       narrowSide: 'Across flats, narrow way',
       acrossCorners: 'Across corners',
       longestDiagonal: 'Across corners, longest',
-      circumscribed: 'Circumscribed Ø',
+      circumscribed: 'Circumscribed dia.',
     },
     options: { shape: { hexagon: 'Hexagon', rectangle: 'Rectangle', polygon: 'Polygon' } },
     how: `For a regular polygon with n sides, circumscribed diameter = S ÷ cos(180° ÷ n). For a hexagon that is 1.1547 × S. It is the smallest bar that the shape can be cut from.

@@ -14,6 +14,7 @@ export default {
   unknownCalculator: 'From a newer version',
   programNote: 'X is a diameter. A rear turret and M03 are assumed.',
   coarsePitch: 'Coarse',
+  points: { start: 'Start', end: 'End', centre: 'Centre' },
   tabs: { calculators: 'Calculators', saved: 'Saved', history: 'History', settings: 'Settings' },
   home: {
     search: 'Search: rpm, G76, H7…',

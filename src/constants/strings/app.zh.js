@@ -14,6 +14,7 @@ export default {
   unknownCalculator: '来自更新的版本',
   programNote: 'X 为直径值。按后置刀架、主轴正转 M03 编写。',
   coarsePitch: '粗牙',
+  points: { start: '起点', end: '终点', centre: '圆心' },
   tabs: { calculators: '计算', saved: '已保存', history: '历史', settings: '设置' },
   home: {
     search: '搜索：转速、G76、H7…',

@@ -6,8 +6,8 @@ export default {
     labels: {
       feature: 'Shoulder',
       travel: 'Tool travel',
-      diameter: 'Cylinder Ø',
-      shoulderDiameter: 'Face ends at Ø',
+      diameter: 'Cylinder dia.',
+      shoulderDiameter: 'Shoulder dia.',
       faceZ: 'Face position',
       radius: 'Fillet radius',
     },

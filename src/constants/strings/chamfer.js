@@ -6,7 +6,7 @@ export default {
     labels: {
       side: 'Side',
       sizeBy: 'Size given as',
-      startX: 'Ø at the face',
+      startX: 'Dia. at the face',
       angle: 'Angle from axis',
       axial: 'Axial length',
       leg: 'Radial leg',

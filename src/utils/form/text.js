@@ -48,8 +48,14 @@ export function copyAllText({ inputs, sheet }, display) {
     .join('\n\n');
 }
 
-const short = ({ input, label, symbol, value, suffix }) =>
-  input && input.kind !== 'field' ? value : `${symbol ?? label} ${value}${suffix}`;
+/** The symbol alone, unless it is an axis, which could be a start or an end. */
+export const shortName = ({ label, symbol }) =>
+  /^[XYZ]$/.test(symbol) ? `${label} ${symbol}` : (symbol ?? label);
+
+const short = row =>
+  row.input && row.input.kind !== 'field'
+    ? row.value
+    : `${shortName(row)} ${row.value}${row.suffix}`;
 
 /** The headline, or the first row while a partial result has none. */
 export const headlineTexts = ({ headline, rows }) =>

@@ -1,0 +1,19 @@
+import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { clamp } from '../utils/maths';
+
+// Of a digit in Plex Sans, and of any character in Plex Mono.
+const CHARACTER_EMS = 0.6;
+
+/**
+ * The font size at which `length` characters fit the view that gets `onLayout`, less its `padding`.
+ * A number with its last digits out of sight would read as another number.
+ */
+export function useFittedFont(length, { min, max, padding }) {
+  const { fontScale } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const onLayout = useCallback(({ nativeEvent }) => setWidth(nativeEvent.layout.width), []);
+  const ems = width > 0 ? (width - padding) / (CHARACTER_EMS * fontScale) : Infinity;
+  const fontSize = clamp(Math.floor(ems / length), min, max);
+  return { fontSize, columns: Math.floor(ems / fontSize), onLayout };
+}
