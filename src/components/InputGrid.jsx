@@ -40,7 +40,7 @@ const Cell = memo(function Cell({ register, Gauge, ...props }) {
         {input.kind !== 'field' && !input.implied && <FieldLabel label={label} />}
         {input.kind === 'choice' && <ChoiceInput {...props} />}
         {input.kind === 'picker' && <Picker {...props} />}
-        {Gauge && <Gauge />}
+        {Gauge && <Gauge option={props.option} />}
       </View>
       {input.hint && (
         <View style={[styles.cell, styles.half, styles.hint, { minWidth }]}>

@@ -55,10 +55,10 @@ function OptionList({ input, label, options, option, display, onPick, onClose })
       </View>
       <FlatList
         data={found}
-        keyExtractor={({ value }) => value}
+        // By position, so that a search rewrites rows rather than building new ones.
+        keyExtractor={(_, index) => String(index)}
         keyboardShouldPersistTaps="handled"
-        initialNumToRender={12}
-        windowSize={5}
+        windowSize={3}
         ListEmptyComponent={<EmptyState icon={Search} text={t('noMatch')} />}
         renderItem={({ item }) => (
           <Option {...{ input, display, onPick }} option={item} selected={item === option} />

@@ -1,11 +1,16 @@
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useSyncExternalStore } from 'react';
 
-// Two contexts, so that a keystroke reaches only what shows the evaluation.
 export const ToolsContext = createContext();
-export const EvaluationContext = createContext();
+export const SheetContext = createContext();
 
 /** `{calculator, display, actions}`, which change only with the unit or a setting. */
 export const useTools = () => useContext(ToolsContext);
 
-/** What `evaluate` gave for the form as it stands. */
-export const useEvaluation = () => useContext(EvaluationContext);
+/** What `evaluate` gave for the form as it stands, or the part of it that `select` picks. */
+export function useEvaluation(select = evaluation => evaluation) {
+  const { subscribe, current } = useTools().actions;
+  return useSyncExternalStore(subscribe, () => select(current().evaluation));
+}
+
+/** The results for all but the readout. They follow just after it, but vanish at once on bad input. */
+export const useSheet = () => useContext(SheetContext);

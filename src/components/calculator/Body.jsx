@@ -1,7 +1,7 @@
 import { memo, useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
-import { useEvaluation } from '../../hooks/calculatorContext';
+import { useSheet } from '../../hooks/calculatorContext';
 import { useLayout } from '../../hooks/useLayout';
 import { Diagram } from '../diagrams/Diagram';
 import { Explanation } from './Explanation';
@@ -55,7 +55,7 @@ const Results = memo(function Results({ withForm, tableLength, spaced }) {
 });
 
 function ResultsPane({ withForm }) {
-  const { sheet } = useEvaluation();
+  const sheet = useSheet();
   return (
     <Results
       withForm={withForm}

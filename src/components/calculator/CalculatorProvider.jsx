@@ -1,14 +1,17 @@
-import { useMemo } from 'react';
-import { EvaluationContext, ToolsContext } from '../../hooks/calculatorContext';
+import { useDeferredValue } from 'react';
+import { SheetContext, ToolsContext, useEvaluation } from '../../hooks/calculatorContext';
 import { useCalculator } from '../../hooks/useCalculator';
 
-/** Holds the form below the screen, so that a keystroke does not render the screen. */
+function SheetProvider({ children }) {
+  const { sheet } = useEvaluation();
+  const deferred = useDeferredValue(sheet);
+  return <SheetContext value={sheet && deferred}>{children}</SheetContext>;
+}
+
 export function CalculatorProvider({ calculator, storedForm, children }) {
-  const { display, evaluation, actions } = useCalculator(calculator, storedForm);
-  const tools = useMemo(() => ({ calculator, display, actions }), [calculator, display, actions]);
   return (
-    <ToolsContext value={tools}>
-      <EvaluationContext value={evaluation}>{children}</EvaluationContext>
+    <ToolsContext value={useCalculator(calculator, storedForm)}>
+      <SheetProvider>{children}</SheetProvider>
     </ToolsContext>
   );
 }

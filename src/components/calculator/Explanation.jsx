@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, panel, size, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { ChevronDown, ChevronUp } from '../icons';
 import { Touch } from '../Touch';
 
 /** Each formula with the user's own numbers. Inch formulas have other constants, so their own text. */
 function Working() {
   const { display } = useTools();
-  const { steps = [], params } = useEvaluation().sheet?.working ?? {};
+  const { steps = [], params } = useSheet()?.working ?? {};
   return steps.map(step => (
     <Text key={step} testID={`working-${step}`} style={styles.working}>
       {display.message(

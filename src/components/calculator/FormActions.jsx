@@ -1,4 +1,4 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { colors, space } from '../../constants/theme';
@@ -31,7 +31,8 @@ function SaveDialog({ onClose }) {
   );
 }
 
-const Buttons = memo(function Buttons({ hasResult }) {
+export function FormActions() {
+  const hasResult = useEvaluation(({ sheet }) => Boolean(sheet));
   const { calculator, display, actions } = useTools();
   const { t } = display;
   const [pinned, togglePin] = useFavorite(calculator.id);
@@ -64,10 +65,6 @@ const Buttons = memo(function Buttons({ hasResult }) {
       {saving && hasResult && <SaveDialog onClose={() => setSaving(false)} />}
     </View>
   );
-});
-
-export function FormActions() {
-  return <Buttons hasResult={Boolean(useEvaluation().sheet)} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, panel, size, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { useFittedFont } from '../../hooks/useFittedFont';
 import { programNote } from '../../utils/form/text';
 import { Button } from '../Button';
@@ -61,7 +61,7 @@ const ProgramPanel = memo(function ProgramPanel({ id, title, text }) {
 
 export function Programs() {
   const { display } = useTools();
-  const programs = useEvaluation().sheet?.programs ?? [];
+  const programs = useSheet()?.programs ?? [];
   return (
     programs.length > 0 && (
       <>

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
-import { lineOf, resultLine, shortName } from '../../utils/form/text';
+import { resultLine, shortName } from '../../utils/form/text';
 import { Button } from '../Button';
 import { Copy } from '../icons';
 import { Amount } from './Amount';
@@ -43,7 +43,7 @@ function Headlines() {
   return (
     <CopyLine
       label={rows.map(resultLine).join(', ')}
-      textOf={latest => latest.headline.map(({ id }) => lineOf(latest, id)).join('\n')}
+      textOf={latest => latest.headline.map(resultLine).join('\n')}
       style={styles.headlines}
     >
       {rows.map(row => (
@@ -53,8 +53,9 @@ function Headlines() {
   );
 }
 
-const CopyButton = memo(function CopyButton({ disabled }) {
+function CopyAll() {
   const { display, actions } = useTools();
+  const disabled = useEvaluation(({ sheet }) => !sheet);
   return (
     <Button
       testID="copy-all"
@@ -66,10 +67,6 @@ const CopyButton = memo(function CopyButton({ disabled }) {
       style={styles.copy}
     />
   );
-});
-
-function CopyAll() {
-  return <CopyButton disabled={!useEvaluation().sheet} />;
 }
 
 /** Outside the scrolling part, so it stays above the keyboard and the first tap on it counts. */

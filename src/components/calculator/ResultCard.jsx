@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { lineOf, resultLine } from '../../utils/form/text';
 import { Notice } from '../Notice';
 import { Amount } from './Amount';
@@ -33,8 +33,8 @@ const ResultRow = memo(function ResultRow({ inReadout, ...row }) {
 });
 
 export function ResultCard() {
-  const { t } = useTools().display;
-  const { sheet } = useEvaluation();
+  const { t, message } = useTools().display;
+  const sheet = useSheet();
   return (
     sheet && (
       <>
@@ -43,8 +43,13 @@ export function ResultCard() {
             <ResultRow key={row.id} {...row} inReadout={sheet.headline.includes(row)} />
           ))}
         </Card>
-        {sheet.notices.map(({ id, tone, text }) => (
-          <Notice key={id} testID={`notice-${id}`} tone={tone} text={text} />
+        {sheet.notices.map(notice => (
+          <Notice
+            key={notice.id}
+            testID={`notice-${notice.id}`}
+            tone={notice.tone}
+            text={message(notice)}
+          />
         ))}
       </>
     )

@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { clamp } from '../../utils/maths';
 import { speedRangeText } from '../../utils/tables/materials';
 
@@ -18,11 +18,10 @@ function position({ vcMin, vcMax }, vc) {
 }
 
 /** The material's speed range, with the real surface speed marked on it once there is one. */
-export function SpeedRange() {
+export function SpeedRange({ option: { data: material } }) {
   const { display } = useTools();
-  const { values, sheet } = useEvaluation();
-  const { material } = values;
-  if (material.vcMin === undefined) {
+  const sheet = useSheet();
+  if (material?.vcMin === undefined) {
     return null;
   }
   const { t, rough } = display;

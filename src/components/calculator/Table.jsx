@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { tableCells, tableHeadings } from '../../utils/form/sheet';
 import { tableLine } from '../../utils/form/text';
 import { CopyLine } from './CopyLine';
@@ -16,7 +16,7 @@ const cellsOf = (texts, style) =>
 
 export function TableHead() {
   const { display } = useTools();
-  const table = useEvaluation().sheet?.table;
+  const table = useSheet()?.table;
   return (
     table && (
       <View style={[styles.row, styles.head]}>
@@ -31,7 +31,9 @@ const Line = memo(function Line({ id, index, line }) {
     <CopyLine
       testID={`result-${id}-${index + 1}`}
       label={line}
-      textOf={({ table }, display) => tableLine(tableCells(table, index, display))}
+      textOf={({ table }, display) =>
+        table.rows[index] && tableLine(tableCells(table, index, display))
+      }
       style={styles.row}
     >
       {cellsOf(line.split('\t'), styles.cell)}
@@ -41,7 +43,7 @@ const Line = memo(function Line({ id, index, line }) {
 
 export function TableRow({ index }) {
   const { display } = useTools();
-  const table = useEvaluation().sheet?.table;
+  const table = useSheet()?.table;
   return (
     table?.rows[index] && (
       <Line id={table.id} index={index} line={tableLine(tableCells(table, index, display))} />

@@ -1,4 +1,4 @@
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { HolesDiagram } from './HolesDiagram';
 import { ProfileDiagram } from './ProfileDiagram';
 import { RpmChart } from './RpmChart';
@@ -13,7 +13,7 @@ const KINDS = {
 
 export function Diagram() {
   const { display } = useTools();
-  const diagram = useEvaluation().sheet?.diagram;
+  const diagram = useSheet()?.diagram;
   const Drawing = KINDS[diagram?.kind];
   return Drawing && <Drawing {...diagram} display={display} />;
 }

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Text } from 'react-native-svg';
 import { FONTS } from '../../constants/fonts';
@@ -21,7 +22,13 @@ export function Canvas({ label, children }) {
   );
 }
 
-export function Stroke({ d, color = colors.ink, width = 1, dash, fill = 'none' }) {
+export const Stroke = memo(function Stroke({
+  d,
+  color = colors.ink,
+  width = 1,
+  dash,
+  fill = 'none',
+}) {
   return (
     <Path
       d={d}
@@ -33,7 +40,7 @@ export function Stroke({ d, color = colors.ink, width = 1, dash, fill = 'none' }
       strokeLinecap="round"
     />
   );
-}
+});
 
 /** Any number of dots as one path, which keeps 360 holes cheap. */
 export function Dots({ points, color = colors.accent, size = 9 }) {
@@ -42,7 +49,14 @@ export function Dots({ points, color = colors.accent, size = 9 }) {
   );
 }
 
-export function Label({ x, y, anchor = 'middle', color = colors.muted, strong, children }) {
+export const Label = memo(function Label({
+  x,
+  y,
+  anchor = 'middle',
+  color = colors.muted,
+  strong,
+  children,
+}) {
   return (
     <Text
       x={x}
@@ -55,7 +69,7 @@ export function Label({ x, y, anchor = 'middle', color = colors.muted, strong, c
       {children}
     </Text>
   );
-}
+});
 
 /** Two arrows from a corner, to the right and up. */
 export function Axes({ x, y, across, up }) {

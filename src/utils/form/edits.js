@@ -1,5 +1,5 @@
-// A form is `{unit, choices, fields, material}`. `material` is a copy of its custom material, if it
-// has one, so that the form still works after that material is deleted.
+// A form is `{unit, choices, fields, material}`. A stored one has a copy of its custom `material`,
+// so that it still opens after that material is deleted.
 import { same } from '../maths';
 
 export const rememberedFields = calculator => calculator.inputs.filter(input => input.remembered);
@@ -51,13 +51,17 @@ export function withChoice(form, input, option, values) {
   };
 }
 
+export const customMaterial = ({ values: { material } }) =>
+  material?.name === undefined ? undefined : material;
+
 /** The inputs on show, as Saved and History store them. */
-export function storedInputs(form, { inputs, values }) {
+export function storedInputs(form, evaluation) {
+  const { inputs } = evaluation;
   const chosen = inputs.filter(({ option }) => option);
   const filled = inputs.filter(({ text }) => text?.trim()).map(({ input }) => input);
   return {
     choices: Object.fromEntries(chosen.map(({ input, option }) => [input.id, option.value])),
     fields: collect(filled, ({ id }) => form.fields[id]),
-    ...(values.material?.name !== undefined && { material: values.material }),
+    material: customMaterial(evaluation),
   };
 }

@@ -47,9 +47,7 @@ export function createSheet(calculator, outcome, { display, gcodeSystem }) {
   return {
     rows,
     headline: headline.flatMap(id => rows.filter(row => row.id === id)),
-    notices: [...notices, tooLarge]
-      .filter(Boolean)
-      .map(each => ({ id: each.id, tone: each.tone, text: display.message(each) })),
+    notices: [...notices, tooLarge].filter(Boolean),
     programs: written.filter(({ text }) => text),
     table,
     diagram,

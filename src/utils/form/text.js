@@ -5,7 +5,11 @@ import { tableCells, tableHeadings } from './sheet';
 export const resultLine = ({ label, symbol, value, suffix }) =>
   `${label}${symbol ? ` ${symbol}` : ''}: ${value}${suffix}`;
 
-export const lineOf = ({ rows }, wanted) => resultLine(rows.find(({ id }) => id === wanted));
+export const lineOf = ({ rows }, wanted) =>
+  rows
+    .filter(({ id }) => id === wanted)
+    .map(resultLine)
+    .join('');
 
 /** Tabs, so that it pastes into a spreadsheet as columns. */
 export const tableLine = cells => cells.join('\t');
@@ -39,7 +43,7 @@ export function copyAllText({ inputs, sheet }, display) {
           ...table.rows.map((_, index) => tableCells(table, index, display)),
         ].map(tableLine)
       : [],
-    notices.map(({ text }) => text),
+    notices.map(notice => display.message(notice)),
     ...programs.map(({ title, text }) => [title, text]),
     programs.length > 0 ? [programNote(display)] : [],
   ]

@@ -10,8 +10,9 @@ export const SIZES = {
   tablet: { width: 820, height: 1180 },
 };
 
-export async function launch() {
+export async function launch(site) {
   const server = await preview({
+    ...site,
     base: '/some/folder/',
     preview: { host: '127.0.0.1', port: 0 },
     logLevel: 'silent',
@@ -24,7 +25,12 @@ export async function launch() {
   });
 
   /** A fresh install. `problems` collects page errors, and requests made after the app has loaded. */
-  async function open({ size = 'phone', offline = true, ...options } = {}) {
+  async function open({
+    size = 'phone',
+    offline = true,
+    waitFor = 'tile-cutting',
+    ...options
+  } = {}) {
     const context = await browser.newContext({
       viewport: SIZES[size],
       locale: 'en-US',
@@ -38,7 +44,7 @@ export async function launch() {
     page.on('pageerror', error => problems.push(error.message));
     page.on('console', message => message.type() === 'error' && problems.push(message.text()));
     await page.goto(url);
-    await page.getByTestId('tile-cutting').waitFor();
+    await page.getByTestId(waitFor).waitFor();
     if (offline) {
       page.on('request', request => problems.push(`Requested ${request.url()}`));
       await context.setOffline(true);
