@@ -11,38 +11,46 @@ export function createSession(calculator, openingForm, openingSurroundings) {
   const listeners = new Set();
   let surroundings = openingSurroundings;
   let materials = availableMaterials(surroundings.customMaterials, openingForm.material);
-  let current;
+  let form = openingForm;
+  let evaluated;
 
-  function show(form) {
-    const display = surroundings.displays[form.unit];
-    const { gcodeSystem } = surroundings;
-    const evaluation = evaluate(calculator, form, { display, gcodeSystem, materials });
-    current = { calculator, form, display, evaluation };
+  // Worked out on demand, so that a fault surfaces in a render, where the error boundary catches it.
+  function current() {
+    if (!evaluated) {
+      const display = surroundings.displays[form.unit];
+      const { gcodeSystem } = surroundings;
+      const evaluation = evaluate(calculator, form, { display, gcodeSystem, materials });
+      evaluated = { calculator, form, display, evaluation };
+    }
+    return evaluated;
+  }
+
+  function show(next) {
+    form = next;
+    evaluated = undefined;
     listeners.forEach(listener => listener());
   }
 
-  const setEntry = (input, entry) => show(withEntry(current.form, input.id, entry));
-  show(openingForm);
+  const setEntry = (input, entry) => show(withEntry(form, input.id, entry));
 
   return {
-    current: () => current,
+    current,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
     surround(next) {
       if (next !== surroundings) {
+        materials = availableMaterials(next.customMaterials, customMaterial(current().evaluation));
         surroundings = next;
-        materials = availableMaterials(next.customMaterials, customMaterial(current.evaluation));
-        show(current.form);
+        show(form);
       }
     },
-    type: (input, text) => setEntry(input, typedEntry(input, text, current.display)),
+    type: (input, text) => setEntry(input, typedEntry(input, text, current().display)),
     flipSign: input =>
-      setEntry(input, withSignFlipped(input, current.form.fields[input.id], current.display)),
-    choose: (input, option) =>
-      show(withChoice(current.form, input, option, current.evaluation.values)),
-    setUnit: unit => show({ ...current.form, unit }),
-    reset: () => show(resetForm(calculator, current.form)),
+      setEntry(input, withSignFlipped(input, form.fields[input.id], current().display)),
+    choose: (input, option) => show(withChoice(form, input, option, current().evaluation.values)),
+    setUnit: unit => show({ ...form, unit }),
+    reset: () => show(resetForm(calculator, form)),
   };
 }
