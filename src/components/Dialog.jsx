@@ -4,11 +4,11 @@ import { useT } from '../hooks/useText';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
 
-/** `confirm` holds the main button's props. */
+/** `confirm` holds the main button's props, and `children` are fields. */
 export function Dialog({ title, message, confirm, onClose, children }) {
   const t = useT();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose} typedIn={Boolean(children)}>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
         <Text role="heading" style={styles.title}>
           {title}
@@ -17,7 +17,7 @@ export function Dialog({ title, message, confirm, onClose, children }) {
         {children}
         <View style={styles.buttons}>
           <Button testID="cancel" title={t('cancel')} onPress={onClose} style={styles.button} />
-          {confirm && <Button tone="primary" {...confirm} style={styles.button} />}
+          <Button tone="primary" {...confirm} style={styles.button} />
         </View>
       </ScrollView>
     </Overlay>

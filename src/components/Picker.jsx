@@ -17,7 +17,8 @@ const Option = memo(function Option({ input, option, selected, display, onPick }
       title={optionLabel(input, option, display)}
       detail={option.detail?.(display)}
       selected={selected}
-      aria-pressed={selected}
+      role="radio"
+      aria-checked={selected}
       mark={selected && <Check aria-hidden size={size.icon} color={colors.accent} />}
       onPress={() => onPick(option)}
     />

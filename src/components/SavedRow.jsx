@@ -1,4 +1,4 @@
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
 import { useCalculationSummary } from '../hooks/useCalculationSummary';
@@ -7,50 +7,48 @@ import { Button, IconButton } from './Button';
 import { More, Pencil, Trash } from './icons';
 import { ListRow } from './ListRow';
 
-/** Rename and Delete, as a swipe and the row's menu both offer them. */
-export function SavedRowActions({ testID, onAsk, style }) {
-  const t = useT();
-  return (
-    <>
-      <Button
-        testID={`${testID}-rename`}
-        icon={Pencil}
-        title={t('saved.rename')}
-        onPress={() => onAsk('rename')}
-        style={style}
-      />
-      <Button
-        testID={`${testID}-delete`}
-        icon={Trash}
-        tone="danger"
-        title={t('delete')}
-        onPress={() => onAsk('delete')}
-        style={style}
-      />
-    </>
-  );
-}
-
-/** `onAsk(question, row)` opens the 'menu', 'rename' or 'delete' dialog. */
+/** A swipe or the row's button shows Rename and Delete, which call `onAsk(question, row)`. */
 export const SavedRow = memo(function SavedRow({ row, onOpen, onAsk }) {
   const t = useT();
   const { given, result } = useCalculationSummary(row);
   const swipe = useRef();
-  // In a browser, the release of a swipe also counts as a click on the row.
-  const swiped = useRef(false);
-  const ask = question => {
+  const [revealed, setRevealed] = useState(false);
+  const ask = question => () => {
     swipe.current.close();
     onAsk(question, row);
+  };
+  const reveal = () => {
+    setRevealed(true);
+    swipe.current.openRight();
   };
   return (
     <Swipeable
       ref={swipe}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => (swiped.current = true)}
-      onSwipeableClose={() => (swiped.current = false)}
+      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableClose={() => setRevealed(false)}
       renderRightActions={() => (
         <View style={styles.actions}>
-          <SavedRowActions testID="swipe" onAsk={ask} style={styles.action} />
+          {revealed && (
+            <>
+              <Button
+                testID="saved-rename"
+                icon={Pencil}
+                tone="primary"
+                title={t('saved.rename')}
+                onPress={ask('rename')}
+                style={styles.action}
+              />
+              <Button
+                testID="saved-delete"
+                icon={Trash}
+                tone="danger"
+                title={t('delete')}
+                onPress={ask('delete')}
+                style={styles.action}
+              />
+            </>
+          )}
         </View>
       )}
     >
@@ -59,13 +57,14 @@ export const SavedRow = memo(function SavedRow({ row, onOpen, onAsk }) {
         title={row.name}
         value={result}
         detail={given}
-        onPress={() => swiped.current || onOpen(row.calcType, row)}
+        // In a browser, the release of a swipe also counts as a click on the row.
+        onPress={() => revealed || onOpen(row.calcType, row)}
         action={
           <IconButton
             testID="saved-menu"
             icon={More}
             label={`${t('saved.menu')}: ${row.name}`}
-            onPress={() => ask('menu')}
+            onPress={reveal}
           />
         }
       />
@@ -74,12 +73,6 @@ export const SavedRow = memo(function SavedRow({ row, onOpen, onAsk }) {
 });
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row' },
-  action: {
-    width: 96,
-    flexDirection: 'column',
-    flexWrap: 'nowrap',
-    borderRadius: 0,
-    borderWidth: 0,
-  },
+  actions: { flexDirection: 'row', width: 200 },
+  action: { flex: 1, flexDirection: 'column', flexWrap: 'nowrap', borderRadius: 0 },
 });

@@ -1,12 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ConfirmDialog, Dialog } from '../components/Dialog';
+import { ConfirmDialog } from '../components/Dialog';
 import { Header } from '../components/Header';
 import { Bookmark, Search } from '../components/icons';
 import { EmptyState, ListHeading } from '../components/ListRow';
 import { NameDialog } from '../components/NameDialog';
-import { SavedRow, SavedRowActions } from '../components/SavedRow';
+import { SavedRow } from '../components/SavedRow';
 import { SearchField } from '../components/TextField';
 import { column, space } from '../constants/theme';
 import { useOpenCalculator } from '../hooks/useOpenCalculator';
@@ -33,35 +33,29 @@ function byCalculator(rows) {
   return [...groups.values()];
 }
 
-function RowDialog({ question, row, onAsk }) {
+function RowDialog({ question, row, onClose }) {
   const t = useT();
   const { rename, remove } = useSavedActions();
-  const close = () => onAsk(undefined);
+
   if (question === 'rename') {
     return (
       <NameDialog
         title={t('saved.rename')}
         initialName={row.name}
         onSubmit={name => rename(row.id, name)}
-        onClose={close}
+        onClose={onClose}
       />
     );
   }
-  if (question === 'delete') {
-    return (
-      <ConfirmDialog
-        title={t('saved.deleteTitle')}
-        message={row.name}
-        action={t('delete')}
-        onConfirm={() => remove(row.id)}
-        onClose={close}
-      />
-    );
-  }
+
   return (
-    <Dialog title={row.name} onClose={close}>
-      <SavedRowActions testID="saved" onAsk={next => onAsk(next, row)} />
-    </Dialog>
+    <ConfirmDialog
+      title={t('saved.deleteTitle')}
+      message={row.name}
+      action={t('delete')}
+      onConfirm={() => remove(row.id)}
+      onClose={onClose}
+    />
   );
 }
 
@@ -108,7 +102,7 @@ export function SavedScreen() {
           )
         }
       />
-      {asking.question && <RowDialog {...asking} onAsk={ask} />}
+      {asking.question && <RowDialog {...asking} onClose={() => setAsking({})} />}
     </>
   );
 }

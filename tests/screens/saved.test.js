@@ -37,7 +37,7 @@ test('a calculation is saved, reopened, renamed and deleted', async () => {
     '50',
     '5.711°',
   ]);
-  await tap('back', 'swipe-rename');
+  await tap('back', 'saved-menu', 'saved-rename');
   await write('save-name', 'Dowel');
   await tap('save-confirm', 'saved-menu', 'saved-delete', 'cancel');
   expect(names()).toEqual(['Dowel']);

@@ -1,0 +1,3 @@
+<resources>
+    <string name="app_name">车床计算器</string>
+</resources>

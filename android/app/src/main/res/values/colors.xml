@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#124A9C</color>
+</resources>
