@@ -1,14 +1,15 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, fieldBox, size, space, type } from '../constants/theme';
 
-export function FieldLabel({ label, symbol }) {
+export const FieldLabel = memo(function FieldLabel({ label, symbol }) {
   return (
     <Text style={styles.label}>
       {label}
       {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
     </Text>
   );
-}
+});
 
 export function FieldBox({ focused, invalid, children }) {
   return (

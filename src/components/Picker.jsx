@@ -1,98 +1,24 @@
-import { memo, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, Text } from 'react-native';
 import { colors, fieldBox, size, space, type } from '../constants/theme';
 import { optionLabel } from '../utils/form/readInputs';
-import { createSearch } from '../utils/search';
-import { IconButton } from './Button';
-import { Check, ChevronDown, Search, X } from './icons';
-import { EmptyState, ListRow } from './ListRow';
-import { Overlay } from './Overlay';
-import { SearchField } from './TextField';
+import { ChevronDown } from './icons';
 import { Touch } from './Touch';
 
-const Option = memo(function Option({ input, option, selected, display, onPick }) {
-  return (
-    <ListRow
-      testID={`choice-${input.id}-${option.value}`}
-      title={optionLabel(input, option, display)}
-      detail={option.detail?.(display)}
-      selected={selected}
-      role="radio"
-      aria-checked={selected}
-      mark={selected && <Check aria-hidden size={size.icon} color={colors.accent} />}
-      onPress={() => onPick(option)}
-    />
-  );
-});
-
-function OptionList({ input, label, options, option, display, onPick, onClose }) {
-  const { t } = display;
-  const [query, setQuery] = useState('');
-  const search = useMemo(
-    () =>
-      createSearch(options, each =>
-        [optionLabel(input, each, display), ...Object.values(each.names ?? {}), each.keywords].join(
-          ' ',
-        ),
-      ),
-    [input, options, display],
-  );
-  const found = useMemo(() => search(query), [search, query]);
-  return (
-    <Overlay label={label} onClose={onClose} tall>
-      <View style={styles.top}>
-        <Text role="heading" style={styles.title}>
-          {label}
-        </Text>
-        <IconButton testID="picker-close" icon={X} label={t('close')} onPress={onClose} />
-      </View>
-      <View style={styles.search}>
-        <SearchField
-          testID="picker-search"
-          label={t('search')}
-          value={query}
-          onChangeText={setQuery}
-        />
-      </View>
-      <FlatList
-        data={found}
-        // By position, so that a search rewrites rows rather than building new ones.
-        keyExtractor={(_, index) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        windowSize={3}
-        ListEmptyComponent={<EmptyState icon={Search} text={t('noMatch')} />}
-        renderItem={({ item }) => (
-          <Option {...{ input, display, onPick }} option={item} selected={item === option} />
-        )}
-      />
-    </Overlay>
-  );
-}
-
-/** A long list of choices, behind a field that shows the chosen one. */
-export function Picker(props) {
-  const { input, label, option, display, actions } = props;
-  const [open, setOpen] = useState(false);
+/** Shows the chosen one of a long list, and opens that list. */
+export function Picker({ input, label, option, display, actions }) {
   const text = option ? optionLabel(input, option, display) : display.t('calculator.choose');
-  const pick = picked => {
-    actions.choose(input, picked);
-    setOpen(false);
-  };
   return (
-    <>
-      <Touch
-        testID={`picker-${input.id}`}
-        label={`${label}: ${text}`}
-        onPress={() => setOpen(true)}
-        style={styles.box}
-      >
-        <Text numberOfLines={2} style={[styles.chosen, (!option || option.blank) && styles.blank]}>
-          {text}
-        </Text>
-        <ChevronDown aria-hidden size={size.icon} color={colors.muted} />
-      </Touch>
-      {open && <OptionList {...props} onPick={pick} onClose={() => setOpen(false)} />}
-    </>
+    <Touch
+      testID={`picker-${input.id}`}
+      label={`${label}: ${text}`}
+      onPress={() => actions.showDialog({ picker: input })}
+      style={styles.box}
+    >
+      <Text numberOfLines={2} style={[styles.chosen, (!option || option.blank) && styles.blank]}>
+        {text}
+      </Text>
+      <ChevronDown aria-hidden size={size.icon} color={colors.muted} />
+    </Touch>
   );
 }
 
@@ -100,12 +26,4 @@ const styles = StyleSheet.create({
   box: { ...fieldBox, paddingHorizontal: space.md, gap: space.sm },
   chosen: { ...type.strong, fontSize: 18, flex: 1 },
   blank: { ...type.body, fontWeight: '400', color: colors.placeholder },
-  top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.xs },
-  title: { ...type.title, flex: 1 },
-  search: {
-    paddingHorizontal: space.md,
-    paddingBottom: space.md,
-    borderBottomWidth: 1,
-    borderColor: colors.rule,
-  },
 });

@@ -19,7 +19,7 @@ function useSurroundings({ id }) {
 }
 
 /** Links an open calculator to the store and the clipboard. A keystroke does not run this again. */
-export function useCalculator(calculator, storedForm) {
+export function useCalculator(calculator, storedForm, showDialog) {
   const store = useStore();
   const surroundings = useSurroundings(calculator);
   const [session] = useState(() => {
@@ -47,13 +47,14 @@ export function useCalculator(calculator, storedForm) {
     }
     return {
       ...session,
+      showDialog,
       record,
       copyAll: () => copyFrom(copyAllText, 'copiedAll'),
       copyLine: textOf => copyFrom(({ sheet }, shown) => textOf(sheet, shown), 'copiedLine'),
       copyProgram: id =>
         copyFrom(({ sheet }) => sheet.programs.find(each => each.id === id)?.text, 'copiedProgram'),
     };
-  }, [session, copy, record]);
+  }, [session, showDialog, copy, record]);
 
   return useMemo(() => ({ calculator, display, actions }), [calculator, display, actions]);
 }

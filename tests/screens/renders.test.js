@@ -1,14 +1,18 @@
 import * as Body from '../../src/components/calculator/Body';
+import * as Choice from '../../src/components/Choice';
 import * as Frame from '../../src/components/FieldFrame';
 import * as Header from '../../src/components/Header';
+import * as Picker from '../../src/components/Picker';
 import * as TabRow from '../../src/components/TabRow';
 import * as Layout from '../../src/hooks/useLayout';
 import { open, start, text, wait, write } from '../support/app';
 
 test('a keystroke renders its own field and the results, and stores nothing', async () => {
-  // Every input renders a FieldLabel, and every screen a Header, whenever it renders.
-  const labels = jest.spyOn(Frame, 'FieldLabel');
+  // A field renders a FieldBox, and a screen a Header, whenever it renders.
+  const fields = jest.spyOn(Frame, 'FieldBox');
   const others = [
+    jest.spyOn(Choice, 'Choice'),
+    jest.spyOn(Picker, 'Picker'),
     jest.spyOn(Header, 'Header'),
     jest.spyOn(TabRow, 'TabRow'),
     jest.spyOn(Body, 'Body'),
@@ -28,7 +32,9 @@ test('a keystroke renders its own field and the results, and stores nothing', as
   await write('field-diameter', '50');
 
   expect(text('result-rpm')).toBe('1273 rpm');
-  expect(labels.mock.calls.map(([{ label }]) => label)).toEqual(['Diameter']);
-  expect(others.map(spy => spy.mock.calls.length)).toEqual([0, 0, 0, 0]);
+  expect(fields.mock.calls.map(([{ children }]) => children[1].props.testID)).toEqual([
+    'field-diameter',
+  ]);
+  expect(others.map(spy => spy.mock.calls.length)).toEqual([0, 0, 0, 0, 0, 0]);
   expect(storage.writes).toEqual([]);
 });

@@ -1,4 +1,4 @@
-import { memo, useMemo } from 'react';
+import { memo, useCallback, useMemo, useState } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { useSheet } from '../../hooks/calculatorContext';
@@ -9,15 +9,15 @@ import { FormActions } from './FormActions';
 import { Inputs } from './Inputs';
 import { Programs } from './Programs';
 import { ResultCard } from './ResultCard';
-import { TableHead, TableRow } from './Table';
+import { ROW_HEIGHT, TableHead, TableRow } from './Table';
 
 const SCROLLING = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'interactive' };
 
-const Top = memo(function Top({ withForm }) {
+const Top = memo(function Top({ withForm, onHeight }) {
   return (
-    <View style={styles.stack}>
+    <View style={styles.stack} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
       {withForm && <Inputs />}
-      <ResultCard />
+      <ResultCard placeholder={!withForm} />
       {withForm && <FormActions />}
       <Programs />
       {withForm && <Diagram />}
@@ -30,10 +30,20 @@ const renderRow = ({ index }) => <TableRow index={index} />;
 const explanation = <Explanation />;
 
 /** A list, so that a long table renders only the rows near the screen. */
-const Results = memo(function Results({ withForm, tableLength, spaced }) {
+const Results = memo(function Results({ withForm, tableLength }) {
   const data = useMemo(
     () => Array.from({ length: tableLength }, (_, index) => index),
     [tableLength],
+  );
+  // The list would measure each row once, and lose its place when what is above them grows.
+  const [topHeight, setTopHeight] = useState(0);
+  const rowLayout = useCallback(
+    (_, index) => ({
+      index,
+      length: ROW_HEIGHT,
+      offset: space.md + topHeight + index * ROW_HEIGHT,
+    }),
+    [topHeight],
   );
   return (
     <FlatList
@@ -44,25 +54,20 @@ const Results = memo(function Results({ withForm, tableLength, spaced }) {
       data={data}
       keyExtractor={String}
       renderItem={renderRow}
+      getItemLayout={rowLayout}
       initialNumToRender={8}
-      windowSize={2}
+      windowSize={3}
       removeClippedSubviews={false}
-      ListHeaderComponent={<Top withForm={withForm} />}
+      ListHeaderComponent={<Top withForm={withForm} onHeight={setTopHeight} />}
       ListFooterComponent={explanation}
-      ListFooterComponentStyle={spaced && styles.footer}
+      ListFooterComponentStyle={styles.footer}
     />
   );
 });
 
 function ResultsPane({ withForm }) {
   const sheet = useSheet();
-  return (
-    <Results
-      withForm={withForm}
-      tableLength={sheet?.table?.rows.length ?? 0}
-      spaced={withForm || Boolean(sheet)}
-    />
-  );
+  return <Results withForm={withForm} tableLength={sheet?.table?.rows.length ?? 0} />;
 }
 
 export function Body() {

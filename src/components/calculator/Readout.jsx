@@ -10,12 +10,11 @@ import { CopyLine } from './CopyLine';
 
 const LONG_VALUE = 7;
 
-const Headline = memo(function Headline({ alone, caution, ...row }) {
-  const { id, label, value, suffix } = row;
+const Headline = memo(function Headline({ id, caption, value, suffix, alone, caution }) {
   return (
     <View style={!alone && styles.pair}>
       <Text style={[styles.label, !alone && styles.pairLabel, caution && styles.caution]}>
-        {alone ? label : shortName(row)}
+        {caption}
       </Text>
       <Amount
         testID={`result-${id}`}
@@ -28,26 +27,29 @@ const Headline = memo(function Headline({ alone, caution, ...row }) {
   );
 });
 
+const headlineLines = sheet => sheet.headline.map(resultLine).join('\n');
+
 function Headlines() {
   const { sheet, prompt } = useEvaluation();
-  const rows = sheet?.headline ?? [];
-  if (rows.length === 0) {
+  if (!sheet?.headline.length) {
     return (
       <Text testID="prompt" numberOfLines={3} style={styles.prompt}>
         {prompt}
       </Text>
     );
   }
+  const alone = sheet.headline.length === 1;
+  const rows = sheet.headline.map(row => ({ ...row, caption: alone ? row.label : shortName(row) }));
   // The notice itself may be under the keyboard.
   const caution = sheet.notices.some(({ tone }) => tone === 'caution');
   return (
     <CopyLine
-      label={rows.map(resultLine).join(', ')}
-      textOf={latest => latest.headline.map(resultLine).join('\n')}
+      label={rows.map(({ caption, value, suffix }) => `${caption} ${value}${suffix}`).join(', ')}
+      textOf={headlineLines}
       style={styles.headlines}
     >
       {rows.map(row => (
-        <Headline key={row.id} {...row} alone={rows.length === 1} caution={caution} />
+        <Headline key={row.id} {...row} alone={alone} caution={caution} />
       ))}
     </CopyLine>
   );

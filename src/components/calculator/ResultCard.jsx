@@ -32,27 +32,35 @@ const ResultRow = memo(function ResultRow({ inReadout, ...row }) {
   );
 });
 
-export function ResultCard() {
+/** With a `placeholder`, the card stands also while there is no result. */
+export function ResultCard({ placeholder }) {
   const { t, message } = useTools().display;
   const sheet = useSheet();
-  return (
-    sheet && (
-      <>
-        <Card title={t('calculator.results')} aside={t('calculator.holdToCopy')}>
-          {sheet.rows.map(row => (
-            <ResultRow key={row.id} {...row} inReadout={sheet.headline.includes(row)} />
-          ))}
+  if (!sheet) {
+    return (
+      placeholder && (
+        <Card title={t('calculator.results')}>
+          <Text style={styles.waiting}>{t('calculator.waiting')}</Text>
         </Card>
-        {sheet.notices.map(notice => (
-          <Notice
-            key={notice.id}
-            testID={`notice-${notice.id}`}
-            tone={notice.tone}
-            text={message(notice)}
-          />
+      )
+    );
+  }
+  return (
+    <>
+      <Card title={t('calculator.results')} aside={t('calculator.holdToCopy')}>
+        {sheet.rows.map(row => (
+          <ResultRow key={row.id} {...row} inReadout={sheet.headline.includes(row)} />
         ))}
-      </>
-    )
+      </Card>
+      {sheet.notices.map(notice => (
+        <Notice
+          key={notice.id}
+          testID={`notice-${notice.id}`}
+          tone={notice.tone}
+          text={message(notice)}
+        />
+      ))}
+    </>
   );
 }
 
@@ -67,6 +75,7 @@ const styles = StyleSheet.create({
     borderColor: colors.rule,
   },
   label: { ...type.label, flex: 1 },
+  waiting: { ...type.body, color: colors.muted, padding: space.md, paddingTop: 0 },
   symbol: { ...type.heading, color: colors.ink },
   value: { ...type.value, maxWidth: '70%', textAlign: 'right' },
   unit: { ...type.label, fontWeight: '400' },

@@ -1,10 +1,17 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, space, type } from '../../constants/theme';
+import { colors, size, space, type } from '../../constants/theme';
 import { useSheet, useTools } from '../../hooks/calculatorContext';
+import { useFittedFont } from '../../hooks/useFittedFont';
 import { tableCells, tableHeadings } from '../../utils/form/sheet';
 import { tableLine } from '../../utils/form/text';
 import { CopyLine } from './CopyLine';
+
+export const ROW_HEIGHT = size.target;
+const FIT = { min: 10, max: type.strong.fontSize, padding: 2 * space.sm };
+// The first column is half as wide as the others.
+const widthInCharacters = cells =>
+  (cells.length - 0.5) * (Math.max(...cells.map(({ length }) => length)) + 0.5);
 
 const cellsOf = (texts, style) =>
   texts.map((text, column) => (
@@ -27,6 +34,8 @@ export function TableHead() {
 }
 
 const Line = memo(function Line({ id, index, line }) {
+  const cells = line.split('\t');
+  const { fontSize, onLayout } = useFittedFont(widthInCharacters(cells), FIT);
   return (
     <CopyLine
       testID={`result-${id}-${index + 1}`}
@@ -34,9 +43,10 @@ const Line = memo(function Line({ id, index, line }) {
       textOf={({ table }, display) =>
         table.rows[index] && tableLine(tableCells(table, index, display))
       }
-      style={styles.row}
+      onLayout={onLayout}
+      style={[styles.row, styles.line]}
     >
-      {cellsOf(line.split('\t'), styles.cell)}
+      {cellsOf(cells, [styles.cell, { fontSize }])}
     </CopyLine>
   );
 });
@@ -64,6 +74,7 @@ const styles = StyleSheet.create({
   head: { borderTopWidth: 1, paddingVertical: space.sm },
   heading: type.heading,
   cell: type.strong,
-  first: { width: '15%' },
+  line: { height: ROW_HEIGHT },
+  first: { flex: 0.5 },
   other: { flex: 1, textAlign: 'right' },
 });

@@ -27,6 +27,7 @@ export default {
     choose: 'Choose…',
     flipSign: 'Change sign',
     results: 'Results',
+    waiting: 'Results appear here as you type.',
     holdToCopy: 'Hold a line to copy it',
     copy: 'Copy',
     copyAll: 'Copy all',

@@ -27,6 +27,7 @@ export default {
     choose: '请选择…',
     flipSign: '切换正负号',
     results: '结果',
+    waiting: '输入后，结果会显示在这里。',
     holdToCopy: '长按一行可单独复制',
     copy: '复制',
     copyAll: '复制全部',
@@ -59,7 +60,7 @@ export default {
   },
   saved: {
     search: '按名称搜索',
-    empty: '还没有保存的计算。算出结果后点“保存”即可。',
+    empty: '还没有保存的计算。\n算出结果后点“保存”即可。',
     menu: '重命名或删除',
     rename: '重命名',
     deleteTitle: '删除这条计算？',
