@@ -1,4 +1,4 @@
-import { memo, useMemo, useState } from 'react';
+import { memo, useDeferredValue, useMemo, useState } from 'react';
 import { FlatList, StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../constants/theme';
 import { optionLabel } from '../utils/form/readInputs';
@@ -24,19 +24,32 @@ const Option = memo(function Option({ input, option, selected, display, onPick }
   );
 });
 
-export function OptionList({ input, label, options, option, display, onPick, onClose }) {
-  const { t } = display;
-  const [query, setQuery] = useState('');
+const Matches = memo(function Matches({ query, input, options, option, display, onPick }) {
   const search = useMemo(
     () =>
       createSearch(options, each =>
-        [optionLabel(input, each, display), ...Object.values(each.names ?? {}), each.keywords].join(
-          ' ',
-        ),
+        [optionLabel(input, each, display), ...Object.values(each.names ?? {})].join(' '),
       ),
     [input, options, display],
   );
-  const found = useMemo(() => search(query), [search, query]);
+  return (
+    <FlatList
+      data={search(query)}
+      // By position, so that a search rewrites rows rather than building new ones.
+      keyExtractor={(_, index) => String(index)}
+      keyboardShouldPersistTaps="handled"
+      windowSize={3}
+      ListEmptyComponent={<EmptyState icon={Search} text={display.t('noMatch')} />}
+      renderItem={({ item }) => (
+        <Option {...{ input, display, onPick }} option={item} selected={item === option} />
+      )}
+    />
+  );
+});
+
+export function OptionList({ label, onClose, ...props }) {
+  const { t } = props.display;
+  const [query, setQuery] = useState('');
   return (
     <Overlay label={label} onClose={onClose} tall>
       <View style={styles.top}>
@@ -53,17 +66,7 @@ export function OptionList({ input, label, options, option, display, onPick, onC
           onChangeText={setQuery}
         />
       </View>
-      <FlatList
-        data={found}
-        // By position, so that a search rewrites rows rather than building new ones.
-        keyExtractor={(_, index) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        windowSize={3}
-        ListEmptyComponent={<EmptyState icon={Search} text={t('noMatch')} />}
-        renderItem={({ item }) => (
-          <Option {...{ input, display, onPick }} option={item} selected={item === option} />
-        )}
-      />
+      <Matches {...props} query={useDeferredValue(query)} />
     </Overlay>
   );
 }

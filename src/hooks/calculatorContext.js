@@ -12,5 +12,5 @@ export function useEvaluation(select = evaluation => evaluation) {
   return useSyncExternalStore(subscribe, () => select(current().evaluation));
 }
 
-/** The results for all but the readout. They follow just after it, but vanish at once on bad input. */
+/** The results for all but the readout. They follow in the render after its. */
 export const useSheet = () => useContext(SheetContext);

@@ -12,7 +12,7 @@ const namespaces = language => ({
   ...Object.fromEntries(CALCULATORS.map(({ id, strings }) => [id, strings[language]])),
 });
 
-export const i18n = createInstance();
+const i18n = createInstance();
 i18n.init({
   resources: Object.fromEntries(SETTING_OPTIONS.language.map(code => [code, namespaces(code)])),
   lng: 'en',

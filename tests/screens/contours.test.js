@@ -103,6 +103,10 @@ workedExamples('taper', {
     fields: { largeDiameter: '40', length: '50', ratioOneTo: '5' },
     shows: { 'result-smallDiameter': '30.000 mm' },
   },
+  'a ratio typed in full': {
+    fields: { largeDiameter: '40', length: '50', ratioOneTo: '1：10' },
+    shows: { 'result-smallDiameter': '35.000 mm' },
+  },
   'd, L and an included angle': {
     choices: { angleIs: 'included' },
     fields: { smallDiameter: '10', length: '10', angle: '60' },

@@ -1,4 +1,4 @@
-import { memo, useCallback, useMemo, useState } from 'react';
+import { memo, useCallback, useMemo, useRef } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { useSheet } from '../../hooks/calculatorContext';
@@ -13,9 +13,12 @@ import { ROW_HEIGHT, TableHead, TableRow } from './Table';
 
 const SCROLLING = { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'interactive' };
 
-const Top = memo(function Top({ withForm, onHeight }) {
+const Top = memo(function Top({ withForm, heightRef }) {
   return (
-    <View style={styles.stack} onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}>
+    <View
+      style={styles.stack}
+      onLayout={({ nativeEvent }) => (heightRef.current = nativeEvent.layout.height)}
+    >
       {withForm && <Inputs />}
       <ResultCard placeholder={!withForm} />
       {withForm && <FormActions />}
@@ -36,14 +39,14 @@ const Results = memo(function Results({ withForm, tableLength }) {
     [tableLength],
   );
   // The list would measure each row once, and lose its place when what is above them grows.
-  const [topHeight, setTopHeight] = useState(0);
+  const topHeight = useRef(0);
   const rowLayout = useCallback(
     (_, index) => ({
       index,
       length: ROW_HEIGHT,
-      offset: space.md + topHeight + index * ROW_HEIGHT,
+      offset: space.md + topHeight.current + index * ROW_HEIGHT,
     }),
-    [topHeight],
+    [],
   );
   return (
     <FlatList
@@ -58,7 +61,7 @@ const Results = memo(function Results({ withForm, tableLength }) {
       initialNumToRender={8}
       windowSize={3}
       removeClippedSubviews={false}
-      ListHeaderComponent={<Top withForm={withForm} onHeight={setTopHeight} />}
+      ListHeaderComponent={<Top withForm={withForm} heightRef={topHeight} />}
       ListFooterComponent={explanation}
       ListFooterComponentStyle={styles.footer}
     />

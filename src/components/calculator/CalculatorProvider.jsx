@@ -5,8 +5,7 @@ import { CalculatorDialog } from './CalculatorDialog';
 
 function SheetProvider({ children }) {
   const { sheet } = useEvaluation();
-  const deferred = useDeferredValue(sheet);
-  return <SheetContext value={sheet && deferred}>{children}</SheetContext>;
+  return <SheetContext value={useDeferredValue(sheet)}>{children}</SheetContext>;
 }
 
 export function CalculatorProvider({ calculator, storedForm, children }) {

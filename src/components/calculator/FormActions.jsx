@@ -5,22 +5,29 @@ import { useFavorite } from '../../hooks/useFavorite';
 import { Button } from '../Button';
 import { Bookmark, Reset, Star } from '../icons';
 
+function SaveButton() {
+  const { display, actions } = useTools();
+  const disabled = useEvaluation(({ sheet }) => !sheet);
+  return (
+    <Button
+      testID="save"
+      icon={Bookmark}
+      title={display.t('save')}
+      disabled={disabled}
+      onPress={() => actions.showDialog({ save: true })}
+      style={styles.button}
+    />
+  );
+}
+
 export function FormActions() {
-  const hasResult = useEvaluation(({ sheet }) => Boolean(sheet));
   const { calculator, display, actions } = useTools();
   const { t } = display;
   const [pinned, togglePin] = useFavorite(calculator.id);
 
   return (
     <View style={styles.row}>
-      <Button
-        testID="save"
-        icon={Bookmark}
-        title={t('save')}
-        disabled={!hasResult}
-        onPress={() => actions.showDialog({ save: true })}
-        style={styles.button}
-      />
+      <SaveButton />
       <Button
         testID="pin"
         icon={Star}

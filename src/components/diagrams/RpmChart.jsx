@@ -35,7 +35,8 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
   const knee = clampDiameter ?? constant / topSpeed;
   const flatTop = maxRpm ? [{ x: PLOT.left, y: y(maxRpm) }] : [];
   const now = { x: x(diameter), y: y(rpm) };
-  const onFlat = askedRpm > rpm;
+  // Near the clamp, the space above the point is taken by the clamp's label.
+  const labelBelow = now.y - y(maxRpm) < 22;
 
   return (
     <DiagramCard display={display} title={t('chart.title')}>
@@ -68,7 +69,7 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
           <Stroke color={colors.edge} dash="3 4" d={through(curve(constant / topSpeed, knee))} />
           <Stroke color={colors.caution} dash="3 4" d={`M${x(knee)} ${y(maxRpm)}V${PLOT.bottom}`} />
           <Label
-            x={clamp(x(knee) + 4, 0, PLOT.right - 100)}
+            x={clamp(x(knee) + 4, 0, WIDTH - 100)}
             y={y(maxRpm) - 7}
             anchor="start"
             color={colors.caution}
@@ -84,9 +85,9 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
       />
       <Dots points={[now]} color={colors.ink} size={11} />
       <Label
-        x={onFlat ? clamp(now.x, PLOT.left + 22, WIDTH) : now.x + 9}
-        y={onFlat || now.y - y(maxRpm) < 22 ? now.y + 20 : now.y - 8}
-        anchor={onFlat ? 'middle' : 'start'}
+        x={labelBelow ? Math.max(now.x - 5, PLOT.left + 42) : now.x + 9}
+        y={labelBelow ? now.y + 20 : now.y - 8}
+        anchor={labelBelow ? 'end' : 'start'}
         color={colors.ink}
         strong
       >

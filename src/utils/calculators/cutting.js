@@ -118,7 +118,8 @@ function startingSpeed({ data: material }) {
     return {};
   }
   const value = material.vcStart ?? (material.vcMin + material.vcMax) / 2;
-  return { choices: { speedBy: 'vc' }, fields: { vc: { text: String(value), unit: 'mm', value } } };
+  const asTyped = Number.isInteger(value) && { text: String(value), unit: 'mm' };
+  return { choices: { speedBy: 'vc' }, fields: { vc: { ...asTyped, value } } };
 }
 
 const carry =

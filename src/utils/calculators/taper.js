@@ -104,7 +104,7 @@ export default {
     field('largeDiameter', 'length', { symbol: 'D', anyOf: true }),
     field('smallDiameter', 'length', { symbol: 'd', anyOf: true }),
     field('length', 'length', { symbol: 'L', anyOf: true }),
-    field('ratioOneTo', 'ratio', { symbol: '1 : x', anyOf: true }),
+    field('ratioOneTo', 'ratio', { symbol: '1 : x', prefix: /^\s*[1１]\s*[:：]/, anyOf: true }),
     choice('angleIs', ['half', 'included'], { implied: true }),
     field('angle', 'angle', {
       symbol: 'α/2',

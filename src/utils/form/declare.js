@@ -8,6 +8,7 @@
  * - `optional`, or `default`: it may stay empty. `anyOf`: the formula says which ones it needs.
  * - `remembered`: it is kept in the settings, and survives Reset.
  * - `hint`: it has a line of help beside it. `wide`: it has a row to itself.
+ * - `prefix`: a pattern that people may type before the number.
  */
 export const field = (id, quantity, details) => ({ kind: 'field', id, quantity, ...details });
 
@@ -25,7 +26,7 @@ export const choice = (id, values, details) => ({
 
 /**
  * A long list. An option has a `value`, and may have a `label` or `names` by language, a
- * `detail(display)`, search `keywords`, and `data` that the formula gets in place of the value. A `narrow`
+ * `detail(display)`, and `data` that the formula gets in place of the value. A `narrow`
  * picker shares its row. A `blank` option stands for no choice. `gauge` names a bar to show below.
  */
 export const picker = (id, options, details) => ({ kind: 'picker', id, options, ...details });

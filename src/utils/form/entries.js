@@ -9,7 +9,10 @@ import { toMetric } from '../units';
 const HALF_TYPED_ZERO = /^[+-]?0*[.,]0*$/;
 
 const read = (field, text, separator) =>
-  readNumber(text, { whole: QUANTITIES[field.quantity].whole, separator });
+  readNumber(field.prefix ? text.replace(field.prefix, '') : text, {
+    whole: QUANTITIES[field.quantity].whole,
+    separator,
+  });
 
 export function typedEntry(field, text, { unit, separator }) {
   const { number } = read(field, text, separator);

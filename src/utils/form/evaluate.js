@@ -34,11 +34,12 @@ function calculate(calculator, { inputs, values }, context) {
   };
 }
 
+/** The error waits for a pause in its own field, since "6" may be on its way to "62". */
 function refuse(error, { inputs }, display) {
   const blamed = inputs.find(({ input }) => input.kind === 'field' && input.id === error.field);
   return blamed
     ? {
-        inputs: inputs.map(each => (each === blamed ? { ...each, error } : each)),
+        inputs: inputs.map(each => (each === blamed ? { ...each, error, waitFor: 'pause' } : each)),
         prompt: listing('prompts.check', [blamed], display),
       }
     : { formError: display.message(error), prompt: display.t('prompts.checkAll') };
