@@ -4,6 +4,7 @@ import { TYPING_PAUSE_MS } from '../constants/limits';
 import { QUANTITIES } from '../constants/quantities';
 import { colors, size, space, type } from '../constants/theme';
 import { useFittedFont } from '../hooks/useFittedFont';
+import { selectOnFocus } from '../utils/selectOnFocus';
 import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
 import { Touch } from './Touch';
 
@@ -75,13 +76,13 @@ export const NumberField = memo(function NumberField(props) {
           autoComplete="off"
           autoCorrect={false}
           disableFullscreenUI
-          selectTextOnFocus={!loneMinus}
+
           onChangeText={typed => {
             setTyping(true);
             actions.type(input, typed);
           }}
           onLayout={onLayout}
-          onFocus={() => setFocused(true)}
+          {...selectOnFocus(!loneMinus, () => setFocused(true))}
           onBlur={() => {
             setFocused(false);
             setTyping(false);

@@ -2,11 +2,12 @@ import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, size, space, type } from '../constants/theme';
 import { useT } from '../hooks/useText';
+import { selectOnFocus } from '../utils/selectOnFocus';
 import { IconButton } from './Button';
 import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
 import { Search, X } from './icons';
 
-function TextBox({ before, after, invalid, ...props }) {
+function TextBox({ before, after, invalid, selects = false, ...props }) {
   const [focused, setFocused] = useState(false);
   return (
     <FieldBox focused={focused} invalid={invalid}>
@@ -17,7 +18,7 @@ function TextBox({ before, after, invalid, ...props }) {
         autoCorrect={false}
         disableFullscreenUI
         placeholderTextColor={colors.placeholder}
-        onFocus={() => setFocused(true)}
+        {...selectOnFocus(selects, () => setFocused(true))}
         onBlur={() => setFocused(false)}
         style={styles.input}
       />
@@ -31,12 +32,7 @@ export function NameField({ error, ...props }) {
   return (
     <View>
       <FieldLabel label={t('labels.name')} />
-      <TextBox
-        {...props}
-        aria-label={t('labels.name')}
-        invalid={Boolean(error)}
-        selectTextOnFocus
-      />
+      <TextBox {...props} aria-label={t('labels.name')} invalid={Boolean(error)} selects />
       {error && <FieldError id="name" text={t(error.key, error.params)} />}
     </View>
   );

@@ -17,7 +17,6 @@ appTest(
     await app.page.reload();
 
     await app.tap('favorite-cutting', 'field-diameter');
-    await app.page.waitForTimeout(50);
     await app.page.keyboard.type('40');
     await app.tap('copy-all');
     await app.shows('toast', 'Copied all');
@@ -30,6 +29,21 @@ appTest(
     await app.shows('material-row', /^合金 "A"/);
   },
 );
+
+appTest('a key that beats the focus timer is not overtyped', {}, async app => {
+  await app.tap('tile-cutting');
+  await app.fill({ diameter: '42', vc: '200' });
+  await app.find('field-diameter').evaluate(field => {
+    field.focus();
+    document.execCommand('insertText', false, '1');
+  });
+  await app.page.waitForTimeout(50);
+  await app.page.keyboard.type('50');
+  assert.equal(await app.find('field-diameter').inputValue(), '150');
+  await app.find('field-vc').click({ delay: 80 });
+  await app.page.keyboard.type('90');
+  assert.equal(await app.find('field-vc').inputValue(), '90');
+});
 
 appTest('a long press copies one line', {}, async app => {
   await app.tap('tile-acrossCorners');
