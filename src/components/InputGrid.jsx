@@ -7,7 +7,7 @@ import { FieldLabel } from './FieldFrame';
 import { NumberField } from './NumberField';
 import { Picker } from './Picker';
 
-const ChoiceInput = memo(function ChoiceInput({ input, label, options, option, display, actions }) {
+function ChoiceInput({ input, label, options, option, display, actions }) {
   return (
     <Choice
       testID={`choice-${input.id}`}
@@ -25,7 +25,7 @@ const ChoiceInput = memo(function ChoiceInput({ input, label, options, option, d
       }
     />
   );
-});
+}
 
 const Cell = memo(function Cell({ register, Gauge, ...props }) {
   const { input, label, display } = props;

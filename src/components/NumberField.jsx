@@ -1,4 +1,4 @@
-import { memo, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, Text, TextInput } from 'react-native';
 import { TYPING_PAUSE_MS } from '../constants/limits';
 import { QUANTITIES } from '../constants/quantities';
@@ -25,7 +25,7 @@ function useErrorDue(text, waitFor, typing) {
   return !waitFor || !typing || pausedOn === text;
 }
 
-export const NumberField = memo(function NumberField(props) {
+export function NumberField(props) {
   const { input, label, text, defaultText, error, waitFor, display, actions, onNext, ref } = props;
   const box = useRef();
   const [focused, setFocused] = useState(false);
@@ -76,7 +76,6 @@ export const NumberField = memo(function NumberField(props) {
           autoComplete="off"
           autoCorrect={false}
           disableFullscreenUI
-
           onChangeText={typed => {
             setTyping(true);
             actions.type(input, typed);
@@ -95,7 +94,7 @@ export const NumberField = memo(function NumberField(props) {
       {shownError ? <FieldError id={input.id} text={shownError} /> : null}
     </>
   );
-});
+}
 
 const styles = StyleSheet.create({
   input: {
@@ -108,7 +107,6 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   empty: { ...type.label, fontWeight: '400', lineHeight: undefined },
-
   unit: { ...type.label, paddingLeft: space.xs, paddingRight: space.sm },
   sign: {
     alignSelf: 'stretch',

@@ -1,5 +1,6 @@
 // Cautious starting values for cycles. The screen shows each as a default that can be overtyped.
 import { clamp } from './maths';
+import { rpmAt } from './spindle';
 
 const SURFACE_SPEED = 80;
 const MOST_RPM = 1000;
@@ -10,10 +11,7 @@ export function startingRpm(diameter, lead) {
   if (!(diameter > 0)) {
     return undefined;
   }
-  const rpm = Math.min(
-    (1000 * SURFACE_SPEED) / (Math.PI * diameter),
-    lead ? MOST_THREAD_FEED / lead : Infinity,
-  );
+  const rpm = Math.min(rpmAt(SURFACE_SPEED, diameter), lead ? MOST_THREAD_FEED / lead : Infinity);
   return clamp(10 * Math.floor(rpm / 10), 10, MOST_RPM);
 }
 

@@ -11,12 +11,8 @@ import {
 } from '../gcode/words';
 import { exceeds, roundWhole } from '../maths';
 import { amount, InputError, notice } from '../messages';
+import { diameterAt, rpmAt, speedAt } from '../spindle';
 import { materialOptions, speedRangeText } from '../tables/materials';
-
-// Each of these is NaN until its inputs exist.
-const rpmAt = (vc, diameter) => (1000 * vc) / (Math.PI * diameter);
-const speedAt = (rpm, diameter) => (Math.PI * diameter * rpm) / 1000;
-const diameterAt = (vc, rpm) => (1000 * vc) / (Math.PI * rpm);
 
 const known = value => (Number.isNaN(value) ? undefined : value);
 

@@ -1,10 +1,11 @@
 import { InputError } from '../messages';
 import { readInputs } from './readInputs';
 import { createSheet } from './sheet';
+import { fullName } from './text';
 
 function listing(key, inputs, { t }) {
   const names = inputs
-    .map(({ label, input }) => (input.symbol ? `${label} ${input.symbol}` : label))
+    .map(({ label, input }) => fullName(label, input.symbol))
     .join(t('listSeparator'));
   return names ? t(key, { names }) : undefined;
 }

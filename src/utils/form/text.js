@@ -2,8 +2,10 @@
 import { optionLabel } from './readInputs';
 import { tableCells, tableHeadings } from './sheet';
 
+export const fullName = (label, symbol) => (symbol ? `${label} ${symbol}` : label);
+
 export const resultLine = ({ label, symbol, value, suffix }) =>
-  `${label}${symbol ? ` ${symbol}` : ''}: ${value}${suffix}`;
+  `${fullName(label, symbol)}: ${value}${suffix}`;
 
 export const lineOf = ({ rows }, wanted) =>
   rows
@@ -54,7 +56,7 @@ export function copyAllText({ inputs, sheet }, display) {
 
 /** The symbol alone, unless it is an axis, which could be a start or an end. */
 export const shortName = ({ label, symbol }) =>
-  /^[XYZ]$/.test(symbol) ? `${label} ${symbol}` : (symbol ?? label);
+  /^[XYZ]$/.test(symbol) ? fullName(label, symbol) : (symbol ?? label);
 
 const short = row =>
   row.input && row.input.kind !== 'field'
