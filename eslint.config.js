@@ -31,8 +31,8 @@ module.exports = [
   forbid('src/screens/**', above('screens')),
   forbid('src/components/**', above('components')),
   forbid('src/hooks/**', above('hooks')),
-  forbid('src/utils/**', above('utils'), react),
-  forbid('src/utils/{calculators,form,gcode,tables}/**', above('utils'), libraries),
+  forbid('src/utils/**', above('utils'), libraries),
+  forbid('src/utils/{platform/**,store/**,text/i18n.js}', above('utils'), react),
   forbid('src/constants/**', above('constants'), libraries),
   {
     files: ['tests/**/*.{js,jsx}'],

@@ -6,7 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from './screens/CrashScreen';
 import { Navigator } from './screens/Navigator';
-import { deviceStorage } from './utils/storage';
+import { deviceStorage } from './utils/platform/storage';
 import { openStore } from './utils/store';
 
 export default function App({ storage = deviceStorage }) {

@@ -1,4 +1,4 @@
-import '../index';
+import '..';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 

@@ -4,7 +4,7 @@ import { findCalculator } from '../utils/calculators';
 import { storedForm } from '../utils/form/edits';
 import { evaluate } from '../utils/form/evaluate';
 import { headlineTexts, inputTexts, summary } from '../utils/form/text';
-import { availableMaterials } from '../utils/tables/materials';
+import { availableMaterials } from '../utils/machining/materials';
 import { useDisplay } from './useText';
 
 /** A Saved or History row, worked out afresh so that it follows the language and the settings. */

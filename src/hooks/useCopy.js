@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
-import { writeClipboard } from '../utils/clipboard';
-import { tick } from '../utils/haptics';
+import { writeClipboard } from '../utils/platform/clipboard';
+import { tick } from '../utils/platform/haptics';
 import { useToast } from './useToast';
 
 export function useCopy() {

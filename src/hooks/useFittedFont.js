@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { clamp } from '../utils/maths';
+import { clamp } from '../utils/numbers/maths';
 
 // Of a digit in Plex Sans, and of any character in Plex Mono.
 const CHARACTER_EMS = 0.6;

@@ -1,5 +1,5 @@
 import { useStore } from 'react-redux';
-import { nameError } from '../utils/names';
+import { nameError } from '../utils/text/names';
 import { fitsStorage, savedRow } from '../utils/store/records';
 import { saved } from '../utils/store/userData';
 import { useStoreChange } from './useStoreChange';

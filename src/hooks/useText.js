@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { findBestLanguageTag } from 'react-native-localize';
 import { useSelector } from 'react-redux';
 import { SETTING_OPTIONS } from '../constants/settings';
-import { createDisplay } from '../utils/display';
-import { translator } from '../utils/i18n';
+import { createDisplay } from '../utils/text/display';
+import { translator } from '../utils/text/i18n';
 
 export function useLanguage() {
   const chosen = useSelector(state => state.settings.language);

@@ -1,5 +1,5 @@
 import { StyleSheet, Text, View } from 'react-native';
-import { Button } from '../components/Button';
+import { Button } from '../components/ui/Button';
 import { colors, column, space, type } from '../constants/theme';
 import { useT } from '../hooks/useText';
 

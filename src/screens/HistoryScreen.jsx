@@ -1,11 +1,11 @@
 import { memo, useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Button } from '../components/Button';
-import { ConfirmDialog } from '../components/Dialog';
-import { Header } from '../components/Header';
-import { Clock } from '../components/icons';
-import { EmptyState, ListRow } from '../components/ListRow';
+import { Button } from '../components/ui/Button';
+import { ConfirmDialog } from '../components/ui/Dialog';
+import { Header } from '../components/shell/Header';
+import { Clock } from '../components/ui/icons';
+import { EmptyState, ListRow } from '../components/ui/ListRow';
 import { column, size, space } from '../constants/theme';
 import { useCalculationSummary } from '../hooks/useCalculationSummary';
 import { useOpenCalculator } from '../hooks/useOpenCalculator';

@@ -1,15 +1,15 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { AppFrame } from '../components/AppFrame';
+import { AppFrame } from '../components/shell/AppFrame';
 import { colors } from '../constants/theme';
 import { useT } from '../hooks/useText';
-import { AboutScreen } from './AboutScreen';
+import { AboutScreen } from './settings/AboutScreen';
 import { CalculatorScreen } from './CalculatorScreen';
 import { HistoryScreen } from './HistoryScreen';
-import { HomeScreen } from './HomeScreen';
-import { MaterialsScreen } from './MaterialsScreen';
-import { SavedScreen } from './SavedScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { HomeScreen } from './home/HomeScreen';
+import { MaterialsScreen } from './materials/MaterialsScreen';
+import { SavedScreen } from './saved/SavedScreen';
+import { SettingsScreen } from './settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };

@@ -1,9 +1,9 @@
 import * as Body from '../../src/components/calculator/Body';
-import * as Choice from '../../src/components/Choice';
-import * as Frame from '../../src/components/FieldFrame';
-import * as Header from '../../src/components/Header';
-import * as Picker from '../../src/components/Picker';
-import * as TabRow from '../../src/components/TabRow';
+import * as Choice from '../../src/components/ui/Choice';
+import * as Frame from '../../src/components/ui/FieldFrame';
+import * as Header from '../../src/components/shell/Header';
+import * as Picker from '../../src/components/form/Picker';
+import * as TabRow from '../../src/components/shell/TabRow';
 import * as Layout from '../../src/hooks/useLayout';
 import { open, start, text, wait, write } from '../support/app';
 

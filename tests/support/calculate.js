@@ -1,9 +1,9 @@
 // Drives a calculator without its screen, for tests that try thousands of inputs.
 import fc from 'fast-check';
 import { findCalculator } from '../../src/utils/calculators';
-import { createDisplay } from '../../src/utils/display';
+import { createDisplay } from '../../src/utils/text/display';
 import { createSession } from '../../src/utils/form/session';
-import { translator } from '../../src/utils/i18n';
+import { translator } from '../../src/utils/text/i18n';
 
 export const displayFor = (settings, namespace) => {
   const all = { language: 'en', unit: 'mm', decimals: 3, separator: 'point', ...settings };

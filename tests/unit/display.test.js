@@ -1,5 +1,5 @@
-import { formatNumber } from '../../src/utils/formatNumber';
-import { fromMetric, toMetric } from '../../src/utils/units';
+import { formatNumber } from '../../src/utils/numbers/formatNumber';
+import { fromMetric, toMetric } from '../../src/utils/numbers/units';
 import { displayFor } from '../support/calculate';
 
 test.each([

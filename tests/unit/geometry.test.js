@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { fitToBox } from '../../src/utils/fitToBox';
-import { aas, asa, right, sas, ssa, sss } from '../../src/utils/solveTriangle';
+import { fitToBox } from '../../src/utils/geometry/fitToBox';
+import { aas, asa, right, sas, ssa, sss } from '../../src/utils/geometry/solveTriangle';
 import { calculate, decimal } from '../support/calculate';
 
 const DEGREES = 180 / Math.PI;

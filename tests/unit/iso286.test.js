@@ -1,4 +1,4 @@
-import { gradesOf, isoDeviations, lettersOf } from '../../src/utils/tables/iso286';
+import { gradesOf, isoDeviations, lettersOf } from '../../src/utils/machining/iso286';
 
 // Published ISO 286-2 limits in µm: one for each rule, and each exception.
 test.each([

@@ -1,4 +1,4 @@
-import { readNumber } from '../../src/utils/readNumber';
+import { readNumber } from '../../src/utils/numbers/readNumber';
 
 const WHOLE = { whole: true };
 

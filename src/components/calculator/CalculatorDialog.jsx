@@ -2,8 +2,8 @@ import { MAX_NAME_LENGTH } from '../../constants/limits';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { inputTexts, summary } from '../../utils/form/text';
-import { NameDialog } from '../NameDialog';
-import { OptionList } from '../OptionList';
+import { NameDialog } from '../ui/NameDialog';
+import { OptionList } from '../form/OptionList';
 
 function SaveDialog({ onClose }) {
   const { display, actions } = useTools();

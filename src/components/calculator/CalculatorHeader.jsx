@@ -1,7 +1,7 @@
 import { SETTING_OPTIONS } from '../../constants/settings';
 import { useTools } from '../../hooks/calculatorContext';
-import { Choice } from '../Choice';
-import { Header } from '../Header';
+import { Choice } from '../ui/Choice';
+import { Header } from '../shell/Header';
 
 export function CalculatorHeader() {
   const { display, actions } = useTools();

@@ -1,5 +1,5 @@
 import { useTools } from '../../hooks/calculatorContext';
-import { Touch } from '../Touch';
+import { Touch } from '../ui/Touch';
 
 /** A long press, or a screen reader's action, copies `textOf(sheet, display)`. */
 export function CopyLine({ textOf, ...props }) {

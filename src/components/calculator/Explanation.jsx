@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, panel, size, space, type } from '../../constants/theme';
 import { useSheet, useTools } from '../../hooks/calculatorContext';
-import { ChevronDown, ChevronUp } from '../icons';
-import { Touch } from '../Touch';
+import { ChevronDown, ChevronUp } from '../ui/icons';
+import { Touch } from '../ui/Touch';
 
 /** Each formula with the user's own numbers. Inch formulas have other constants, so their own text. */
 function Working() {

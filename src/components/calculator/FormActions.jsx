@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
 import { useFavorite } from '../../hooks/useFavorite';
-import { Button } from '../Button';
-import { Bookmark, Reset, Star } from '../icons';
+import { Button } from '../ui/Button';
+import { Bookmark, Reset, Star } from '../ui/icons';
 
 function SaveButton() {
   const { display, actions } = useTools();

@@ -1,6 +1,6 @@
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
-import { InputGrid } from '../InputGrid';
-import { Notice } from '../Notice';
+import { InputGrid } from '../form/InputGrid';
+import { Notice } from '../ui/Notice';
 import { SpeedRange } from './SpeedRange';
 
 const GAUGES = { speedRange: SpeedRange };

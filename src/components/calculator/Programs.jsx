@@ -4,9 +4,9 @@ import { colors, panel, size, space, type } from '../../constants/theme';
 import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { useFittedFont } from '../../hooks/useFittedFont';
 import { programNote } from '../../utils/form/text';
-import { Button } from '../Button';
-import { Copy } from '../icons';
-import { SettingChoice } from '../SettingChoice';
+import { Button } from '../ui/Button';
+import { Copy } from '../ui/icons';
+import { SettingChoice } from '../form/SettingChoice';
 
 const FIT = { min: 13, max: type.program.fontSize, padding: 2 * space.md };
 

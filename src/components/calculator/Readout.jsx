@@ -3,8 +3,8 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useEvaluation, useTools } from '../../hooks/calculatorContext';
 import { resultLine, shortName } from '../../utils/form/text';
-import { Button } from '../Button';
-import { Copy } from '../icons';
+import { Button } from '../ui/Button';
+import { Copy } from '../ui/icons';
 import { Amount } from './Amount';
 import { CopyLine } from './CopyLine';
 

@@ -3,9 +3,9 @@ import { StyleSheet, Text } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
 import { useSheet, useTools } from '../../hooks/calculatorContext';
 import { lineOf, resultLine } from '../../utils/form/text';
-import { Notice } from '../Notice';
+import { Notice } from '../ui/Notice';
 import { Amount } from './Amount';
-import { Card } from './Card';
+import { Card } from '../ui/Card';
 import { CopyLine } from './CopyLine';
 
 const ResultRow = memo(function ResultRow({ inReadout, ...row }) {

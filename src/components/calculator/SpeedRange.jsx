@@ -1,8 +1,8 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
 import { useSheet, useTools } from '../../hooks/calculatorContext';
-import { clamp } from '../../utils/maths';
-import { speedRangeText } from '../../utils/tables/materials';
+import { clamp } from '../../utils/numbers/maths';
+import { speedRangeText } from '../../utils/machining/materials';
 
 // The range takes the middle half of the bar, and what lies outside it the two ends.
 const BAND = { from: 25, to: 75 };

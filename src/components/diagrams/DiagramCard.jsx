@@ -1,4 +1,4 @@
-import { Card } from '../calculator/Card';
+import { Card } from '../ui/Card';
 import { Canvas } from './canvas';
 
 export function DiagramCard({

@@ -1,5 +1,5 @@
 import { colors } from '../../constants/theme';
-import { clamp } from '../../utils/maths';
+import { clamp } from '../../utils/numbers/maths';
 import { Axes, Dots, HEIGHT, Label, Stroke, WIDTH } from './canvas';
 import { DiagramCard } from './DiagramCard';
 

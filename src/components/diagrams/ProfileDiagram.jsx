@@ -1,5 +1,5 @@
 import { colors } from '../../constants/theme';
-import { fitToBox } from '../../utils/fitToBox';
+import { fitToBox } from '../../utils/geometry/fitToBox';
 import { Axes, Dots, HEIGHT, Label, Stroke, through, WIDTH } from './canvas';
 import { DiagramCard } from './DiagramCard';
 

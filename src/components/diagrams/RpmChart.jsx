@@ -1,6 +1,6 @@
 import { colors } from '../../constants/theme';
-import { clamp } from '../../utils/maths';
-import { fromMetric, toMetric } from '../../utils/units';
+import { clamp } from '../../utils/numbers/maths';
+import { fromMetric, toMetric } from '../../utils/numbers/units';
 import { Dots, HEIGHT, Label, Stroke, through, WIDTH } from './canvas';
 import { DiagramCard } from './DiagramCard';
 

@@ -1,6 +1,6 @@
 import { colors } from '../../constants/theme';
-import { fitToBox } from '../../utils/fitToBox';
-import { cos, sin } from '../../utils/maths';
+import { fitToBox } from '../../utils/geometry/fitToBox';
+import { cos, sin } from '../../utils/numbers/maths';
 import { HEIGHT, Label, Stroke, through, WIDTH } from './canvas';
 import { DiagramCard } from './DiagramCard';
 

@@ -1,6 +1,6 @@
 import strings from '../../constants/strings/acrossCorners';
 import { choice, field, is, result } from '../form/declare';
-import { cos } from '../maths';
+import { cos } from '../numbers/maths';
 
 // With an odd count no two flats face each other, so the size is the inscribed circle's.
 const isOdd = ({ sides }) => sides % 2 === 1;

@@ -1,8 +1,8 @@
 import strings from '../../constants/strings/arc';
 import { choice, field, result } from '../form/declare';
 import { axis, FEED_REMINDER, point } from '../gcode/words';
-import { exceeds } from '../maths';
-import { amount, InputError } from '../messages';
+import { exceeds } from '../numbers/maths';
+import { amount, InputError } from '../text/messages';
 
 function compute({ feature, travel, diameter, shoulderDiameter, faceZ, radius }) {
   const outward = feature === 'od' ? 1 : -1;

@@ -1,7 +1,7 @@
 import strings from '../../constants/strings/boltCircle';
 import { field, result } from '../form/declare';
-import { cos, sin } from '../maths';
-import { notice } from '../messages';
+import { cos, sin } from '../numbers/maths';
+import { notice } from '../text/messages';
 
 const COLUMNS = [
   { id: 'hole', quantity: 'count' },

@@ -1,7 +1,7 @@
 import strings from '../../constants/strings/chamfer';
 import { choice, field, result } from '../form/declare';
-import { difference, exceeds, tan } from '../maths';
-import { amount, InputError } from '../messages';
+import { difference, exceeds, tan } from '../numbers/maths';
+import { amount, InputError } from '../text/messages';
 
 function compute({ side, sizeBy, startX, startZ, angle, length }) {
   const [axial, leg] =

@@ -9,10 +9,10 @@ import {
   rpm as rpmWord,
   surfaceSpeed,
 } from '../gcode/words';
-import { exceeds, roundWhole } from '../maths';
-import { amount, InputError, notice } from '../messages';
-import { diameterAt, rpmAt, speedAt } from '../spindle';
-import { materialOptions, speedRangeText } from '../tables/materials';
+import { exceeds, roundWhole } from '../numbers/maths';
+import { amount, InputError, notice } from '../text/messages';
+import { diameterAt, rpmAt, speedAt } from '../machining/spindle';
+import { materialOptions, speedRangeText } from '../machining/materials';
 
 const known = value => (Number.isNaN(value) ? undefined : value);
 

@@ -1,7 +1,7 @@
 import strings from '../../constants/strings/roughness';
 import { choice, field, is, result } from '../form/declare';
-import { exceeds } from '../maths';
-import { amount, InputError, notice } from '../messages';
+import { exceeds } from '../numbers/maths';
+import { amount, InputError, notice } from '../text/messages';
 
 const RZ_PER_RA = 4;
 

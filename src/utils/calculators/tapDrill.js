@@ -1,14 +1,14 @@
 import strings from '../../constants/strings/tapDrill';
 import { choice, field, picker, result } from '../form/declare';
-import { exceeds, tan } from '../maths';
-import { InputError, notice } from '../messages';
+import { exceeds, tan } from '../numbers/maths';
+import { InputError, notice } from '../text/messages';
 import {
   metricDrill,
   namedInchDrill,
   nearestInchDrill,
   nearestMetricDrill,
-} from '../tables/drills';
-import { threadSizeOptions } from '../tables/threads';
+} from '../machining/drills';
+import { threadSizeOptions } from '../machining/threads';
 
 // What a 100% thread takes off the diameter, as a share of the pitch.
 const FULL_THREAD = 1.299;

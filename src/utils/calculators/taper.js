@@ -1,9 +1,9 @@
 import strings from '../../constants/strings/taper';
-import { checkAgrees } from '../agreement';
+import { checkAgrees } from '../geometry/spareValues';
 import { choice, field, is, result } from '../form/declare';
 import { axis, FEED_REMINDER, point } from '../gcode/words';
-import { atan2, difference, exceeds, tan } from '../maths';
-import { amount, InputError, notice } from '../messages';
+import { atan2, difference, exceeds, tan } from '../numbers/maths';
+import { amount, InputError, notice } from '../text/messages';
 
 const CLEARANCE = 2;
 

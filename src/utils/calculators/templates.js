@@ -6,12 +6,12 @@ import {
   smallestCutFor,
   startingRpm,
   TOOL_ANGLE,
-} from '../cycleDefaults';
+} from '../machining/cycleDefaults';
 import { choice, field, is, result } from '../form/declare';
 import { threadCycle } from '../gcode/threadCycle';
 import { axis, constantRpm, feed as feedWord, PER_REV, point } from '../gcode/words';
-import { exceeds } from '../maths';
-import { amount, InputError } from '../messages';
+import { exceeds } from '../numbers/maths';
+import { amount, InputError } from '../text/messages';
 
 // The only angles that every Fanuc control takes.
 const TOOL_ANGLES = [0, 29, 30, 55, 60, 80];

@@ -7,12 +7,12 @@ import {
   smallestCutFor,
   startingRpm,
   TOOL_ANGLE,
-} from '../cycleDefaults';
+} from '../machining/cycleDefaults';
 import { choice, field, is, picker, result } from '../form/declare';
 import { threadCycle } from '../gcode/threadCycle';
-import { exceeds } from '../maths';
-import { amount, InputError, notice } from '../messages';
-import { threadSizeOptions } from '../tables/threads';
+import { exceeds } from '../numbers/maths';
+import { amount, InputError, notice } from '../text/messages';
+import { threadSizeOptions } from '../machining/threads';
 
 // As shares of the pitch.
 const DEPTH = { external: (17 * Math.sqrt(3)) / 48, internal: (5 * Math.sqrt(3)) / 16, NPT: 0.8 };

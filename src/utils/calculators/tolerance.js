@@ -1,8 +1,8 @@
 import strings from '../../constants/strings/tolerance';
 import { choice, field, is, picker, result } from '../form/declare';
-import { exceeds } from '../maths';
-import { InputError } from '../messages';
-import { gradesOf, isoDeviations, lettersOf } from '../tables/iso286';
+import { exceeds } from '../numbers/maths';
+import { InputError } from '../text/messages';
+import { gradesOf, isoDeviations, lettersOf } from '../machining/iso286';
 
 const isIso = is('mode', 'iso');
 

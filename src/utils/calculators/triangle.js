@@ -1,7 +1,7 @@
 import strings from '../../constants/strings/triangle';
 import { choice, field, is, result } from '../form/declare';
-import { notice } from '../messages';
-import { aas, asa, right, sas, ssa, sss } from '../solveTriangle';
+import { notice } from '../text/messages';
+import { aas, asa, right, sas, ssa, sss } from '../geometry/solveTriangle';
 
 const PARTS = {
   sideA: result('length', 'a'),

@@ -1,9 +1,9 @@
 import { KG_PER_LB } from '../../constants/quantities';
 import strings from '../../constants/strings/weight';
 import { choice, field, is, picker, result } from '../form/declare';
-import { exceeds } from '../maths';
-import { InputError } from '../messages';
-import { densityText, materialOptions } from '../tables/materials';
+import { exceeds } from '../numbers/maths';
+import { InputError } from '../text/messages';
+import { densityText, materialOptions } from '../machining/materials';
 
 const SECTIONS = {
   round: ({ diameter }) => (Math.PI / 4) * diameter ** 2,

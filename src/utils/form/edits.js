@@ -1,6 +1,6 @@
 // A form is `{unit, choices, fields, material}`. A stored one has a copy of its custom `material`,
 // so that it still opens after that material is deleted.
-import { same } from '../maths';
+import { same } from '../numbers/maths';
 
 export const rememberedFields = calculator => calculator.inputs.filter(input => input.remembered);
 

@@ -1,10 +1,10 @@
 // An entry is what stands behind a field: `text` as typed, the `unit` it was typed in, and its exact
 // metric `value` if it has one. An entry that the app worked out has a value alone.
 import { QUANTITIES } from '../../constants/quantities';
-import { exceeds } from '../maths';
-import { plainText } from '../plainText';
-import { readNumber } from '../readNumber';
-import { toMetric } from '../units';
+import { exceeds } from '../numbers/maths';
+import { plainText } from '../text/plainText';
+import { readNumber } from '../numbers/readNumber';
+import { toMetric } from '../numbers/units';
 
 const HALF_TYPED_ZERO = /^[+-]?0*[.,]0*$/;
 

@@ -1,4 +1,4 @@
-import { InputError } from '../messages';
+import { InputError } from '../text/messages';
 import { readInputs } from './readInputs';
 import { createSheet } from './sheet';
 import { fullName } from './text';

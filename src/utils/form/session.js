@@ -1,4 +1,4 @@
-import { availableMaterials } from '../tables/materials';
+import { availableMaterials } from '../machining/materials';
 import { customMaterial, resetForm, withChoice, withEntry } from './edits';
 import { typedEntry, withSignFlipped } from './entries';
 import { evaluate } from './evaluate';

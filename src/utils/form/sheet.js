@@ -1,6 +1,6 @@
 import { MAX_RESULT } from '../../constants/limits';
 import { writeProgram } from '../gcode/writeProgram';
-import { InputError, notice } from '../messages';
+import { InputError, notice } from '../text/messages';
 
 function showResult(id, { quantity, symbol }, { results, labels, names }, display) {
   const value = results[id];

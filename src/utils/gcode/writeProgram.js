@@ -1,6 +1,6 @@
-import { formatNumber } from '../formatNumber';
-import { InputError } from '../messages';
-import { fromMetric } from '../units';
+import { formatNumber } from '../numbers/formatNumber';
+import { InputError } from '../text/messages';
+import { fromMetric } from '../numbers/units';
 
 // `max` is the most that a control's eight digits, or five for S, can hold.
 const KINDS = {

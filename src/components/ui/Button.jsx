@@ -1,0 +1,57 @@
+import { memo } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { colors, size, space, type } from '../../constants/theme';
+import { Touch } from './Touch';
+
+const TONES = {
+  plain: { fill: colors.panel, edge: colors.edge, ink: colors.ink },
+  primary: { fill: colors.accent, ink: colors.panel },
+  danger: { fill: colors.danger, ink: colors.panel },
+  signal: { fill: colors.signal, ink: colors.ink },
+};
+
+// Apart, so that a keystroke which turns a button on or off does not draw its icon again.
+const Face = memo(function Face({ title, icon: Icon, iconFill = 'none', ink }) {
+  return (
+    <>
+      {Icon && <Icon aria-hidden size={20} color={ink} fill={iconFill} />}
+      <Text style={[styles.title, { color: ink }]}>{title}</Text>
+    </>
+  );
+});
+
+export function Button({ title, label = title, icon, iconFill, tone = 'plain', style, ...props }) {
+  const { fill, edge = fill, ink } = TONES[tone];
+  const colouring = props.disabled ? styles.off : { backgroundColor: fill, borderColor: edge };
+  return (
+    <Touch {...props} label={label} style={[styles.button, colouring, style]}>
+      <Face {...{ title, icon, iconFill, ink }} />
+    </Touch>
+  );
+}
+
+export function IconButton({ icon: Icon, ...props }) {
+  return (
+    <Touch {...props} style={styles.iconButton}>
+      <Icon aria-hidden size={24} color={colors.ink} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.field,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    columnGap: 6,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: size.radius,
+  },
+  off: { backgroundColor: colors.rule, borderColor: colors.rule, opacity: 0.5 },
+  title: { ...type.strong, flexShrink: 1, textAlign: 'center' },
+  iconButton: { alignItems: 'center', justifyContent: 'center' },
+});

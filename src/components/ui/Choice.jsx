@@ -1,0 +1,70 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, size, type } from '../../constants/theme';
+import { Touch } from './Touch';
+
+const MOST_IN_A_ROW = 4;
+
+/** A few `options`, each `{value, label}`, side by side. Each one's test id is `<testID>-<value>`. */
+export function Choice({ label, options, value, onChoose, testID, compact }) {
+  const width = compact
+    ? styles.compact
+    : options.length > MOST_IN_A_ROW
+      ? styles.third
+      : styles.share;
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map(option => {
+        const checked = option.value === value;
+        return (
+          <Touch
+            key={option.value}
+            testID={`${testID}-${option.value}`}
+            role="radio"
+            aria-checked={checked}
+            label={option.label}
+            onPress={() => checked || onChoose(option.value)}
+            style={[styles.option, width, checked && (compact ? styles.filled : styles.checked)]}
+          >
+            <Text
+              style={[styles.text, checked && (compact ? styles.filledText : styles.checkedText)]}
+            >
+              {option.label}
+            </Text>
+          </Touch>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    backgroundColor: colors.stock,
+    borderRadius: size.radius,
+  },
+  option: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: 2,
+    borderRadius: size.radius,
+    borderWidth: 2,
+    borderColor: 'transparent',
+  },
+  compact: { paddingHorizontal: 6 },
+  share: { flex: 1 },
+  third: { width: '33.33%' },
+  checked: { backgroundColor: colors.panel, borderColor: colors.accent },
+  filled: { backgroundColor: colors.accent },
+  text: {
+    ...type.strong,
+    fontSize: 15,
+    lineHeight: 20,
+    color: colors.muted,
+    textAlign: 'center',
+    maxWidth: '100%',
+  },
+  checkedText: { color: colors.accent },
+  filledText: { color: colors.panel },
+});

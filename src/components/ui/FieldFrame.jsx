@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, fieldBox, size, space, type } from '../../constants/theme';
+
+export const FieldLabel = memo(function FieldLabel({ label, symbol }) {
+  return (
+    <Text style={styles.label}>
+      {label}
+      {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
+    </Text>
+  );
+});
+
+export function FieldBox({ focused, invalid, children }) {
+  return (
+    <View style={styles.box}>
+      {children}
+      {(focused || invalid) && <View style={[styles.ring, invalid && styles.invalid]} />}
+    </View>
+  );
+}
+
+export function FieldError({ id, text }) {
+  return (
+    <Text testID={`error-${id}`} role="alert" aria-live="polite" style={styles.error}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: fieldBox,
+  label: { ...type.label, marginBottom: space.xs },
+  symbol: { ...type.heading, color: colors.ink },
+  // Drawn over the border, so that a thicker one moves nothing.
+  ring: {
+    position: 'absolute',
+    inset: -1,
+    pointerEvents: 'none',
+    borderWidth: 2,
+    borderRadius: size.radius,
+    borderColor: colors.accent,
+  },
+  invalid: { borderColor: colors.danger },
+  error: { ...type.label, color: colors.danger, marginTop: space.xs },
+});

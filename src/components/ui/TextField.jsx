@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { colors, size, space, type } from '../../constants/theme';
+import { useT } from '../../hooks/useText';
+import { selectOnFocus } from '../../utils/platform/selectOnFocus';
+import { IconButton } from './Button';
+import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
+import { Search, X } from './icons';
+
+function TextBox({ before, after, invalid, selects = false, ...props }) {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldBox focused={focused} invalid={invalid}>
+      {before}
+      <TextInput
+        {...props}
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        placeholderTextColor={colors.placeholder}
+        {...selectOnFocus(selects, () => setFocused(true))}
+        onBlur={() => setFocused(false)}
+        style={styles.input}
+      />
+      {after}
+    </FieldBox>
+  );
+}
+
+export function NameField({ error, ...props }) {
+  const t = useT();
+  return (
+    <View>
+      <FieldLabel label={t('labels.name')} />
+      <TextBox {...props} aria-label={t('labels.name')} invalid={Boolean(error)} selects />
+      {error && <FieldError id="name" text={t(error.key, error.params)} />}
+    </View>
+  );
+}
+
+export function SearchField({ label, value, onChangeText, testID }) {
+  const t = useT();
+  return (
+    <TextBox
+      testID={testID}
+      aria-label={label}
+      placeholder={label}
+      value={value}
+      onChangeText={onChangeText}
+      autoCapitalize="none"
+      enterKeyHint="search"
+      before={
+        <View style={styles.icon}>
+          <Search aria-hidden size={size.icon} color={colors.muted} />
+        </View>
+      }
+      after={
+        value !== '' && (
+          <IconButton icon={X} label={t('clearSearch')} onPress={() => onChangeText('')} />
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: {
+    ...type.body,
+    lineHeight: undefined,
+    flex: 1,
+    minWidth: 0,
+    minHeight: size.field,
+    paddingHorizontal: space.md,
+  },
+  icon: { paddingLeft: space.md },
+});

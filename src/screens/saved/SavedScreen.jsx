@@ -1,0 +1,113 @@
+import { useCallback, useMemo, useState } from 'react';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { useSelector } from 'react-redux';
+import { ConfirmDialog } from '../../components/ui/Dialog';
+import { Header } from '../../components/shell/Header';
+import { Bookmark, Search } from '../../components/ui/icons';
+import { EmptyState, ListHeading } from '../../components/ui/ListRow';
+import { NameDialog } from '../../components/ui/NameDialog';
+import { SavedRow } from './SavedRow';
+import { SearchField } from '../../components/ui/TextField';
+import { column, space } from '../../constants/theme';
+import { useOpenCalculator } from '../../hooks/useOpenCalculator';
+import { useSavedActions } from '../../hooks/useSavedActions';
+import { useLanguage, useT } from '../../hooks/useText';
+import { findCalculator } from '../../utils/calculators';
+import { createSearch } from '../../utils/text/search';
+
+const searchText = ({ name, calcType }) =>
+  [
+    name,
+    ...Object.values(findCalculator(calcType)?.strings ?? {}).map(strings => strings.name),
+  ].join(' ');
+
+/** Newest first, both within a group and among the groups. */
+function byCalculator(rows) {
+  const groups = new Map();
+  for (const row of [...rows].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt))) {
+    if (!groups.has(row.calcType)) {
+      groups.set(row.calcType, { key: row.calcType, data: [] });
+    }
+    groups.get(row.calcType).data.push(row);
+  }
+  return [...groups.values()];
+}
+
+function RowDialog({ question, row, onClose }) {
+  const t = useT();
+  const { rename, remove } = useSavedActions();
+
+  if (question === 'rename') {
+    return (
+      <NameDialog
+        title={t('saved.rename')}
+        initialName={row.name}
+        onSubmit={name => rename(row.id, name)}
+        onClose={onClose}
+      />
+    );
+  }
+
+  return (
+    <ConfirmDialog
+      title={t('saved.deleteTitle')}
+      message={row.name}
+      action={t('delete')}
+      onConfirm={() => remove(row.id)}
+      onClose={onClose}
+    />
+  );
+}
+
+export function SavedScreen() {
+  const t = useT();
+  const language = useLanguage();
+  const open = useOpenCalculator();
+  const rows = useSelector(state => state.saved);
+  const [query, setQuery] = useState('');
+  const [asking, setAsking] = useState({});
+  const ask = useCallback((question, row) => setAsking({ question, row }), []);
+  const search = useMemo(() => createSearch(rows, searchText), [rows]);
+  const sections = useMemo(() => byCalculator(search(query)), [search, query]);
+  return (
+    <>
+      <Header title={t('tabs.saved')} />
+      {rows.length > 0 && (
+        <View style={styles.search}>
+          <SearchField
+            testID="saved-search"
+            label={t('saved.search')}
+            value={query}
+            onChangeText={setQuery}
+          />
+        </View>
+      )}
+      <SectionList
+        sections={sections}
+        contentContainerStyle={styles.column}
+        keyboardShouldPersistTaps="handled"
+        stickySectionHeadersEnabled={false}
+        windowSize={5}
+        renderSectionHeader={({ section }) => (
+          <ListHeading
+            title={findCalculator(section.key)?.strings[language].name ?? t('unknownCalculator')}
+          />
+        )}
+        renderItem={({ item }) => <SavedRow row={item} onOpen={open} onAsk={ask} />}
+        ListEmptyComponent={
+          rows.length === 0 ? (
+            <EmptyState icon={Bookmark} text={t('saved.empty')} />
+          ) : (
+            <EmptyState icon={Search} text={t('noMatch')} />
+          )
+        }
+      />
+      {asking.question && <RowDialog {...asking} onClose={() => setAsking({})} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  column,
+  search: { ...column, padding: space.md, paddingBottom: 0 },
+});
