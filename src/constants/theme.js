@@ -1,26 +1,26 @@
 import { FONTS } from './fonts';
 
 export const colors = {
-  ground: '#ECEFF0',
-  panel: '#FFFFFF',
-  ink: '#12181C',
-  muted: '#47535B',
-  placeholder: '#5F6C75',
-  rule: '#CFD6DA',
-  edge: '#75828A',
+  background: '#ECEFF0',
+  surface: '#FFFFFF',
+  text: '#12181C',
+  textMuted: '#47535B',
+  textPlaceholder: '#5F6C75',
+  divider: '#CFD6DA',
+  border: '#75828A',
   accent: '#124A9C',
-  accentSoft: '#DFE9F8',
+  accentSurface: '#DFE9F8',
   readout: '#151C21',
-  readoutRaised: '#2C373F',
+  readoutControl: '#2C373F',
   onReadout: '#F4F7F8',
   onReadoutMuted: '#B4C0C7',
-  signal: '#FFC629',
-  danger: '#A81B12',
-  dangerSoft: '#FDECEA',
+  copyAction: '#FFC629',
+  error: '#A81B12',
+  errorSurface: '#FDECEA',
   caution: '#664100',
-  cautionSoft: '#FFF1CC',
-  good: '#2F8556',
-  stock: '#DAE1E5',
+  cautionSurface: '#FFF1CC',
+  inRange: '#2F8556',
+  inset: '#DAE1E5',
   scrim: 'rgba(18, 24, 28, 0.55)',
 };
 
@@ -37,13 +37,13 @@ export const size = {
   shortBelow: 500,
 };
 
-const regular = { fontFamily: FONTS.regular, color: colors.ink };
-const strong = { fontFamily: FONTS.strong, fontWeight: '600', color: colors.ink };
+const regular = { fontFamily: FONTS.regular, color: colors.text };
+const strong = { fontFamily: FONTS.strong, fontWeight: '600', color: colors.text };
 
 export const type = {
-  caption: { ...regular, fontSize: 12, lineHeight: 16, color: colors.muted },
-  label: { ...regular, fontSize: 14, lineHeight: 20, color: colors.muted },
-  heading: { ...strong, fontSize: 14, lineHeight: 20, color: colors.muted },
+  caption: { ...regular, fontSize: 12, lineHeight: 16, color: colors.textMuted },
+  label: { ...regular, fontSize: 14, lineHeight: 20, color: colors.textMuted },
+  heading: { ...strong, fontSize: 14, lineHeight: 20, color: colors.textMuted },
   body: { ...regular, fontSize: 16, lineHeight: 22 },
   strong: { ...strong, fontSize: 16, lineHeight: 22 },
   title: { ...strong, fontSize: 19, lineHeight: 24 },
@@ -54,15 +54,15 @@ export const type = {
 };
 
 export const panel = {
-  backgroundColor: colors.panel,
-  borderColor: colors.rule,
+  backgroundColor: colors.surface,
+  borderColor: colors.divider,
   borderWidth: 1,
   borderRadius: size.radius,
 };
 
 export const fieldBox = {
   ...panel,
-  borderColor: colors.edge,
+  borderColor: colors.border,
   minHeight: size.field,
   flexDirection: 'row',
   alignItems: 'center',

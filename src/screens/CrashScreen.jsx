@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: space.lg,
     padding: space.xl,
-    backgroundColor: colors.panel,
+    backgroundColor: colors.surface,
   },
   title: type.title,
   message: type.body,

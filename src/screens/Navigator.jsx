@@ -12,7 +12,10 @@ import { SavedScreen } from './saved/SavedScreen';
 import { SettingsScreen } from './settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator();
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.ground } };
+const THEME = {
+  ...DefaultTheme,
+  colors: { ...DefaultTheme.colors, background: colors.background },
+};
 const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
 
 const frame = props => <AppFrame {...props} />;

@@ -97,7 +97,7 @@ export function Body() {
 const styles = StyleSheet.create({
   body: { flex: 1, flexDirection: 'row' },
   pane: { flex: 1 },
-  left: { borderRightWidth: 1, borderColor: colors.rule },
+  left: { borderRightWidth: 1, borderColor: colors.divider },
   content: { padding: space.md },
   stack: { gap: space.md },
   footer: { marginTop: space.md },

@@ -33,7 +33,7 @@ export function Explanation() {
         style={styles.top}
       >
         <Text style={styles.title}>{t('calculator.how')}</Text>
-        <Chevron aria-hidden size={size.icon} color={colors.muted} />
+        <Chevron aria-hidden size={size.icon} color={colors.textMuted} />
       </Touch>
       {open && (
         <View testID="how-text" style={styles.body}>
@@ -65,8 +65,8 @@ const styles = StyleSheet.create({
     ...type.body,
     fontSize: 15,
     padding: space.sm,
-    backgroundColor: colors.ground,
+    backgroundColor: colors.background,
     borderRadius: size.radius,
   },
-  paragraph: { ...type.body, fontSize: 15, color: colors.muted },
+  paragraph: { ...type.body, fontSize: 15, color: colors.textMuted },
 });

@@ -31,7 +31,7 @@ export function FormActions() {
       <Button
         testID="pin"
         icon={Star}
-        iconFill={pinned ? colors.ink : 'none'}
+        iconFill={pinned ? colors.text : 'none'}
         title={t(pinned ? 'calculator.unpin' : 'calculator.pin')}
         onPress={togglePin}
         style={styles.button}

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
   headlines: { flex: 1, justifyContent: 'center' },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
   label: { ...type.label, lineHeight: 18, color: colors.onReadoutMuted },
-  caution: { color: colors.signal },
+  caution: { color: colors.copyAction },
   pairLabel: { minWidth: space.lg },
   value: { ...type.headline, color: colors.onReadout, flexShrink: 1 },
   small: { fontSize: type.value.fontSize, lineHeight: type.value.lineHeight },

@@ -56,14 +56,14 @@ const styles = StyleSheet.create({
   range: { gap: space.sm, paddingTop: 6, paddingBottom: space.xs },
   texts: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   caption: { ...type.caption, flexShrink: 1 },
-  now: { ...type.heading, fontSize: 12, lineHeight: 16, color: colors.ink },
-  outside: { color: colors.danger },
-  track: { height: 8, backgroundColor: colors.rule, marginHorizontal: 2 },
+  now: { ...type.heading, fontSize: 12, lineHeight: 16, color: colors.text },
+  outside: { color: colors.error },
+  track: { height: 8, backgroundColor: colors.divider, marginHorizontal: 2 },
   band: {
     height: 8,
     left: `${BAND.from}%`,
     width: `${BAND.to - BAND.from}%`,
-    backgroundColor: colors.good,
+    backgroundColor: colors.inRange,
   },
   marker: {
     position: 'absolute',
@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
     width: 4,
     height: 18,
     marginLeft: -2,
-    backgroundColor: colors.ink,
+    backgroundColor: colors.text,
   },
 });

@@ -19,14 +19,14 @@ export function HolesDiagram({ holes, centre, radius, display }) {
   const every = holes.length > MOST_LABELS ? Math.ceil(holes.length / 4) : 1;
   return (
     <DiagramCard display={display}>
-      <Stroke d={CIRCLE + CROSS} color={colors.edge} dash="10 4 1 4" />
+      <Stroke d={CIRCLE + CROSS} color={colors.border} dash="10 4 1 4" />
       <Dots points={holes.map(hole => place(hole))} size={clamp(300 / holes.length, 2, 14)} />
       {holes
         .filter((_, index) => index % every === 0)
         .map(hole => {
           const { x, y } = place(hole, RADIUS + 18);
           return (
-            <Label key={hole.hole} x={x} y={y + 4} color={colors.ink} strong={hole.hole === 1}>
+            <Label key={hole.hole} x={x} y={y + 4} color={colors.text} strong={hole.hole === 1}>
               {hole.hole}
             </Label>
           );

@@ -18,7 +18,7 @@ function PointLabel({ name, point, at, left, above, display }) {
       x={at.x + (left ? -8 : 8)}
       y={top + index * LINE_HEIGHT}
       anchor={left ? 'end' : 'start'}
-      color={colors.ink}
+      color={colors.text}
       strong={index === 0}
     >
       {line}
@@ -63,11 +63,11 @@ export function ProfileDiagram({ start, end, centre, bore, display }) {
 
   return (
     <DiagramCard display={display} stretched={stretched}>
-      <Stroke d={outline + closing} color="none" fill={colors.stock} />
+      <Stroke d={outline + closing} color="none" fill={colors.inset} />
       <Stroke d={outline} width={1.5} />
-      {middle && <Stroke d={through([from, middle, to])} color={colors.edge} dash="3 4" />}
+      {middle && <Stroke d={through([from, middle, to])} color={colors.border} dash="3 4" />}
       <Stroke d={`M${move}${arrowhead(halfway, from, to)}`} color={colors.accent} width={3} />
-      <Dots points={placed} color={colors.ink} size={8} />
+      <Dots points={placed} color={colors.text} size={8} />
       {Object.entries(points).map(([name, point], index) => (
         <PointLabel
           key={name}

@@ -41,11 +41,11 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
   return (
     <DiagramCard display={display} title={t('chart.title')}>
       <Stroke
-        color={colors.stock}
+        color={colors.inset}
         d={speeds.map(tick => `M${PLOT.left} ${y(tick)}H${PLOT.right}`).join('')}
       />
       <Stroke
-        color={colors.edge}
+        color={colors.border}
         d={`M${PLOT.left} ${PLOT.top}V${PLOT.bottom}H${PLOT.right}${diameters.map(tick => `M${x(tick)} ${PLOT.bottom}v4`).join('')}`}
       />
       {speeds.map((tick, index) => (
@@ -66,7 +66,7 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
       >{`${t('labels.diameter')} (${display.unitOf('length')})`}</Label>
       {maxRpm && (
         <>
-          <Stroke color={colors.edge} dash="3 4" d={through(curve(constant / topSpeed, knee))} />
+          <Stroke color={colors.border} dash="3 4" d={through(curve(constant / topSpeed, knee))} />
           <Stroke color={colors.caution} dash="3 4" d={`M${x(knee)} ${y(maxRpm)}V${PLOT.bottom}`} />
           <Label
             x={clamp(x(knee) + 4, 0, WIDTH - 100)}
@@ -83,12 +83,12 @@ export function RpmChart({ diameter, rpm, askedRpm, maxRpm, clampDiameter, displ
         width={2.5}
         d={through([...flatTop, ...curve(knee, lastDiameter)])}
       />
-      <Dots points={[now]} color={colors.ink} size={11} />
+      <Dots points={[now]} color={colors.text} size={11} />
       <Label
         x={labelBelow ? Math.max(now.x - 5, PLOT.left + 42) : now.x + 9}
         y={labelBelow ? now.y + 20 : now.y - 8}
         anchor={labelBelow ? 'end' : 'start'}
-        color={colors.ink}
+        color={colors.text}
         strong
       >
         {display.number(rpm, 'rpm')}

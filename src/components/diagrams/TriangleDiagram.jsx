@@ -35,7 +35,7 @@ export function TriangleDiagram({ answers, display }) {
         d={`${through([A, B, C])}Z`}
         color={colors.accent}
         width={2}
-        fill={colors.accentSoft}
+        fill={colors.accentSurface}
       />
       {answers[0].angleC === 90 && (
         <Stroke d={`M${C.x - 10} ${C.y}v-10h10`} color={colors.accent} />
@@ -43,13 +43,13 @@ export function TriangleDiagram({ answers, display }) {
       {secondB && (
         <>
           <Stroke d={through([secondB, C])} width={1.5} dash="5 5" />
-          <Label {...beside(secondB, B.y - A.y, A.x - B.x)} color={colors.ink} strong>
+          <Label {...beside(secondB, B.y - A.y, A.x - B.x)} color={colors.text} strong>
             B₂
           </Label>
         </>
       )}
       {Object.entries({ A, B, C }).map(([name, point]) => (
-        <Label key={name} {...atCorner(point)} color={colors.ink} strong>
+        <Label key={name} {...atCorner(point)} color={colors.text} strong>
           {name}
         </Label>
       ))}

@@ -24,7 +24,7 @@ export function Canvas({ label, children }) {
 
 export const Stroke = memo(function Stroke({
   d,
-  color = colors.ink,
+  color = colors.text,
   width = 1,
   dash,
   fill = 'none',
@@ -53,7 +53,7 @@ export const Label = memo(function Label({
   x,
   y,
   anchor = 'middle',
-  color = colors.muted,
+  color = colors.textMuted,
   strong,
   children,
 }) {
@@ -76,7 +76,7 @@ export function Axes({ x, y, across, up }) {
   return (
     <>
       <Stroke
-        color={colors.muted}
+        color={colors.textMuted}
         d={`M${x - 3} ${y - 21}l3-5 3 5M${x} ${y - 26}V${y}h26m-5-3l5 3-5 3`}
       />
       <Label x={x + 30} y={y + 4} anchor="start">

@@ -69,7 +69,7 @@ export function NumberField(props) {
           placeholder={
             defaultText ?? (input.optional ? display.t('calculator.optional') : undefined)
           }
-          placeholderTextColor={colors.placeholder}
+          placeholderTextColor={colors.textPlaceholder}
           inputMode={QUANTITIES[input.quantity].whole ? 'numeric' : 'decimal'}
           enterKeyHint={onNext ? 'next' : 'done'}
           submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.stock,
+    backgroundColor: colors.inset,
     borderTopLeftRadius: size.radius - 1,
     borderBottomLeftRadius: size.radius - 1,
   },

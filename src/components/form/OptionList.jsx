@@ -78,6 +78,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     paddingBottom: space.md,
     borderBottomWidth: 1,
-    borderColor: colors.rule,
+    borderColor: colors.divider,
   },
 });

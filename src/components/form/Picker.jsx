@@ -17,7 +17,7 @@ export function Picker({ input, label, option, display, actions }) {
       <Text numberOfLines={2} style={[styles.chosen, (!option || option.blank) && styles.blank]}>
         {text}
       </Text>
-      <ChevronDown aria-hidden size={size.icon} color={colors.muted} />
+      <ChevronDown aria-hidden size={size.icon} color={colors.textMuted} />
     </Touch>
   );
 }
@@ -25,5 +25,5 @@ export function Picker({ input, label, option, display, actions }) {
 const styles = StyleSheet.create({
   box: { ...fieldBox, paddingHorizontal: space.md, gap: space.sm },
   chosen: { ...type.strong, fontSize: 18, flex: 1 },
-  blank: { ...type.body, fontWeight: '400', color: colors.placeholder },
+  blank: { ...type.body, fontWeight: '400', color: colors.textPlaceholder },
 });

@@ -39,7 +39,7 @@ export function AppFrame({ state, navigation, children }) {
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, backgroundColor: colors.panel },
+  frame: { flex: 1, backgroundColor: colors.surface },
   fill: { flex: 1 },
   sideways: { flexDirection: 'row-reverse' },
 });

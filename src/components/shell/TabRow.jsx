@@ -14,7 +14,7 @@ export function TabRow({ active, upright, onSelect }) {
       {TABS.map(tab => {
         const Icon = ICONS[tab];
         const selected = tab === active;
-        const color = selected ? colors.accent : colors.muted;
+        const color = selected ? colors.accent : colors.textMuted;
         return (
           <Touch
             key={tab}
@@ -36,7 +36,7 @@ export function TabRow({ active, upright, onSelect }) {
   );
 }
 
-const bar = { backgroundColor: colors.panel, borderColor: colors.rule };
+const bar = { backgroundColor: colors.surface, borderColor: colors.divider };
 
 const styles = StyleSheet.create({
   row: { ...bar, flexDirection: 'row', minHeight: size.field, borderTopWidth: 1 },
@@ -48,6 +48,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingVertical: space.xs,
   },
-  selected: { backgroundColor: colors.accentSoft },
+  selected: { backgroundColor: colors.accentSurface },
   text: { ...type.heading, fontSize: 12, lineHeight: 16 },
 });

@@ -27,7 +27,7 @@ export function Toast() {
     <View role="status" style={styles.place}>
       {toast && (
         <View style={[styles.toast, toast.failed && styles.failed]}>
-          <Icon aria-hidden size={20} color={colors.panel} />
+          <Icon aria-hidden size={20} color={colors.surface} />
           <Text testID="toast" style={styles.text}>
             {text}
           </Text>
@@ -55,8 +55,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.md,
     borderRadius: size.radius,
-    backgroundColor: colors.readoutRaised,
+    backgroundColor: colors.readoutControl,
   },
-  failed: { backgroundColor: colors.danger },
-  text: { ...type.strong, color: colors.panel, flexShrink: 1 },
+  failed: { backgroundColor: colors.error },
+  text: { ...type.strong, color: colors.surface, flexShrink: 1 },
 });

@@ -4,10 +4,10 @@ import { colors, size, space, type } from '../../constants/theme';
 import { Touch } from './Touch';
 
 const TONES = {
-  plain: { fill: colors.panel, edge: colors.edge, ink: colors.ink },
-  primary: { fill: colors.accent, ink: colors.panel },
-  danger: { fill: colors.danger, ink: colors.panel },
-  signal: { fill: colors.signal, ink: colors.ink },
+  plain: { fill: colors.surface, edge: colors.border, ink: colors.text },
+  primary: { fill: colors.accent, ink: colors.surface },
+  danger: { fill: colors.error, ink: colors.surface },
+  signal: { fill: colors.copyAction, ink: colors.text },
 };
 
 // Apart, so that a keystroke which turns a button on or off does not draw its icon again.
@@ -33,7 +33,7 @@ export function Button({ title, label = title, icon, iconFill, tone = 'plain', s
 export function IconButton({ icon: Icon, ...props }) {
   return (
     <Touch {...props} style={styles.iconButton}>
-      <Icon aria-hidden size={24} color={colors.ink} />
+      <Icon aria-hidden size={24} color={colors.text} />
     </Touch>
   );
 }
@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: size.radius,
   },
-  off: { backgroundColor: colors.rule, borderColor: colors.rule, opacity: 0.5 },
+  off: { backgroundColor: colors.divider, borderColor: colors.divider, opacity: 0.5 },
   title: { ...type.strong, flexShrink: 1, textAlign: 'center' },
   iconButton: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -41,7 +41,7 @@ const styles = StyleSheet.create({
   group: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    backgroundColor: colors.stock,
+    backgroundColor: colors.inset,
     borderRadius: size.radius,
   },
   option: {
@@ -55,16 +55,16 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: 6 },
   share: { flex: 1 },
   third: { width: '33.33%' },
-  checked: { backgroundColor: colors.panel, borderColor: colors.accent },
+  checked: { backgroundColor: colors.surface, borderColor: colors.accent },
   filled: { backgroundColor: colors.accent },
   text: {
     ...type.strong,
     fontSize: 15,
     lineHeight: 20,
-    color: colors.muted,
+    color: colors.textMuted,
     textAlign: 'center',
     maxWidth: '100%',
   },
   checkedText: { color: colors.accent },
-  filledText: { color: colors.panel },
+  filledText: { color: colors.surface },
 });

@@ -31,7 +31,7 @@ export function FieldError({ id, text }) {
 const styles = StyleSheet.create({
   box: fieldBox,
   label: { ...type.label, marginBottom: space.xs },
-  symbol: { ...type.heading, color: colors.ink },
+  symbol: { ...type.heading, color: colors.text },
   // Drawn over the border, so that a thicker one moves nothing.
   ring: {
     position: 'absolute',
@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: size.radius,
     borderColor: colors.accent,
   },
-  invalid: { borderColor: colors.danger },
-  error: { ...type.label, color: colors.danger, marginTop: space.xs },
+  invalid: { borderColor: colors.error },
+  error: { ...type.label, color: colors.error, marginTop: space.xs },
 });

@@ -52,7 +52,7 @@ export function ListHeading({ title }) {
 export function EmptyState({ icon: Icon, text }) {
   return (
     <View style={styles.empty}>
-      <Icon aria-hidden size={36} strokeWidth={1.5} color={colors.edge} />
+      <Icon aria-hidden size={36} strokeWidth={1.5} color={colors.border} />
       <Text testID="empty" style={styles.emptyText}>
         {text}
       </Text>
@@ -64,11 +64,11 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    backgroundColor: colors.panel,
+    backgroundColor: colors.surface,
     borderBottomWidth: 1,
-    borderColor: colors.rule,
+    borderColor: colors.divider,
   },
-  selected: { backgroundColor: colors.accentSoft },
+  selected: { backgroundColor: colors.accentSurface },
   main: {
     flex: 1,
     minHeight: size.field,
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
     paddingBottom: space.sm,
   },
   empty: { alignItems: 'center', gap: space.md, padding: space.xl, paddingTop: 2 * space.xl },
-  emptyText: { ...type.body, color: colors.muted, textAlign: 'center', maxWidth: '100%' },
+  emptyText: { ...type.body, color: colors.textMuted, textAlign: 'center', maxWidth: '100%' },
 });

@@ -4,9 +4,9 @@ import { colors, size, space, type } from '../../constants/theme';
 import { Info, Warning } from './icons';
 
 const TONES = {
-  note: { Icon: Info, color: colors.accent, backgroundColor: colors.accentSoft },
-  caution: { Icon: Warning, color: colors.caution, backgroundColor: colors.cautionSoft },
-  error: { Icon: Warning, color: colors.danger, backgroundColor: colors.dangerSoft },
+  note: { Icon: Info, color: colors.accent, backgroundColor: colors.accentSurface },
+  caution: { Icon: Warning, color: colors.caution, backgroundColor: colors.cautionSurface },
+  error: { Icon: Warning, color: colors.error, backgroundColor: colors.errorSurface },
 };
 
 export const Notice = memo(function Notice({ tone, text, testID, children }) {

@@ -17,7 +17,7 @@ function TextBox({ before, after, invalid, selects = false, ...props }) {
         autoComplete="off"
         autoCorrect={false}
         disableFullscreenUI
-        placeholderTextColor={colors.placeholder}
+        placeholderTextColor={colors.textPlaceholder}
         {...selectOnFocus(selects, () => setFocused(true))}
         onBlur={() => setFocused(false)}
         style={styles.input}
@@ -51,7 +51,7 @@ export function SearchField({ label, value, onChangeText, testID }) {
       enterKeyHint="search"
       before={
         <View style={styles.icon}>
-          <Search aria-hidden size={size.icon} color={colors.muted} />
+          <Search aria-hidden size={size.icon} color={colors.textMuted} />
         </View>
       }
       after={

@@ -30,7 +30,7 @@ export const Tile = memo(function Tile({ calculator: { id, glyph }, lead, onOpen
       onPress={() => onOpen(id)}
       style={[styles.tile, lead && styles.lead]}
     >
-      <Glyph path={glyph} side={lead ? 52 : 36} color={lead ? colors.panel : colors.accent} />
+      <Glyph path={glyph} side={lead ? 52 : 36} color={lead ? colors.surface : colors.accent} />
       <View style={lead && styles.leadTexts}>
         <Text style={lead ? styles.leadName : styles.name}>{t('name')}</Text>
         <Text style={lead ? styles.leadHint : styles.hint}>{t('hint')}</Text>
@@ -67,8 +67,8 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
   },
   leadTexts: { flex: 1, gap: 2 },
-  leadName: { ...type.title, color: colors.panel },
-  leadHint: { ...type.label, color: colors.accentSoft },
+  leadName: { ...type.title, color: colors.surface },
+  leadHint: { ...type.label, color: colors.accentSurface },
   pinned: {
     ...panel,
     minHeight: size.field,

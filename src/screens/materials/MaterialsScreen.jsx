@@ -36,7 +36,7 @@ export function MaterialsScreen() {
         testID="material-row"
         title={item.name}
         detail={detail}
-        mark={<Pencil aria-hidden size={20} color={colors.muted} />}
+        mark={<Pencil aria-hidden size={20} color={colors.textMuted} />}
         onPress={() => setEditing(item)}
         action={
           <IconButton

@@ -23,7 +23,7 @@ export function SettingsScreen({ navigation }) {
               key={screen}
               testID={`open-${screen}`}
               title={t(`${screen}.title`)}
-              mark={<ChevronRight aria-hidden size={size.icon} color={colors.muted} />}
+              mark={<ChevronRight aria-hidden size={size.icon} color={colors.textMuted} />}
               onPress={() => navigation.navigate(screen)}
             />
           ))}
