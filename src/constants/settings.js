@@ -3,8 +3,7 @@ export const SETTING_OPTIONS = {
   decimals: [2, 3, 4],
   separator: ['point', 'comma'],
   language: ['en', 'zh'],
-  gcodeSystem: ['A', 'B'],
 };
 
-// With no language stored, the device's is used.
-export const DEFAULT_SETTINGS = { unit: 'mm', decimals: 3, separator: 'point', gcodeSystem: 'A' };
+// With no language or separator stored, the device's is used.
+export const DEFAULT_SETTINGS = { unit: 'mm', decimals: 3, control: 'fanucA' };

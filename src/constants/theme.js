@@ -3,6 +3,7 @@ import { FONTS } from './fonts';
 export const colors = {
   background: '#ECEFF0',
   surface: '#FFFFFF',
+  inset: '#DAE1E5',
   text: '#12181C',
   textMuted: '#47535B',
   textPlaceholder: '#5F6C75',
@@ -10,8 +11,9 @@ export const colors = {
   border: '#75828A',
   accent: '#124A9C',
   accentSurface: '#DFE9F8',
+  onAccent: '#FFFFFF',
   readout: '#151C21',
-  readoutControl: '#2C373F',
+  readoutControl: '#36434C',
   onReadout: '#F4F7F8',
   onReadoutMuted: '#B4C0C7',
   copyAction: '#FFC629',
@@ -20,7 +22,6 @@ export const colors = {
   caution: '#664100',
   cautionSurface: '#FFF1CC',
   inRange: '#2F8556',
-  inset: '#DAE1E5',
   scrim: 'rgba(18, 24, 28, 0.55)',
 };
 
@@ -35,23 +36,51 @@ export const size = {
   dialog: 480,
   twoColumnsFrom: 700,
   shortBelow: 500,
+  tallFrom: 700,
+  // From this height, the tab row has room below the keypad.
+  tabsWithKeypadFrom: 800,
+  keypadBeside: 280,
+};
+
+export const fontSize = {
+  smallest: 10,
+  caption: 12,
+  smallCode: 13,
+  label: 14,
+  compact: 15,
+  body: 16,
+  picked: 18,
+  title: 19,
+  value: 21,
+  input: 22,
+  key: 24,
+  headline: 34,
 };
 
 const regular = { fontFamily: FONTS.regular, color: colors.text };
 const strong = { fontFamily: FONTS.strong, fontWeight: '600', color: colors.text };
+const muted = { color: colors.textMuted };
 
 export const type = {
-  caption: { ...regular, fontSize: 12, lineHeight: 16, color: colors.textMuted },
-  label: { ...regular, fontSize: 14, lineHeight: 20, color: colors.textMuted },
-  heading: { ...strong, fontSize: 14, lineHeight: 20, color: colors.textMuted },
-  body: { ...regular, fontSize: 16, lineHeight: 22 },
-  strong: { ...strong, fontSize: 16, lineHeight: 22 },
-  title: { ...strong, fontSize: 19, lineHeight: 24 },
-  value: { ...strong, fontSize: 21, lineHeight: 28 },
-  input: { ...strong, fontSize: 22 },
-  headline: { ...strong, fontSize: 34, lineHeight: 40 },
-  program: { ...regular, fontFamily: FONTS.mono, fontSize: 16, lineHeight: 24 },
+  caption: { ...regular, ...muted, fontSize: fontSize.caption, lineHeight: 16 },
+  strongCaption: { ...strong, fontSize: fontSize.caption, lineHeight: 16 },
+  label: { ...regular, ...muted, fontSize: fontSize.label, lineHeight: 20 },
+  heading: { ...strong, ...muted, fontSize: fontSize.label, lineHeight: 20 },
+  option: { ...strong, fontSize: fontSize.compact, lineHeight: 20 },
+  prose: { ...regular, fontSize: fontSize.compact, lineHeight: 22 },
+  body: { ...regular, fontSize: fontSize.body, lineHeight: 22 },
+  strong: { ...strong, fontSize: fontSize.body, lineHeight: 22 },
+  picked: { ...strong, fontSize: fontSize.picked, lineHeight: 22 },
+  title: { ...strong, fontSize: fontSize.title, lineHeight: 24 },
+  value: { ...strong, fontSize: fontSize.value, lineHeight: 28 },
+  input: { ...strong, fontSize: fontSize.input },
+  key: { ...strong, fontSize: fontSize.key, lineHeight: 30 },
+  headline: { ...strong, fontSize: fontSize.headline, lineHeight: 40 },
+  program: { ...regular, fontFamily: FONTS.mono, fontSize: fontSize.body, lineHeight: 24 },
 };
+
+/** A unit that follows a value in larger, bolder type. */
+export const unitType = { ...type.label, fontWeight: '400', lineHeight: undefined };
 
 export const panel = {
   backgroundColor: colors.surface,

@@ -3,9 +3,11 @@ import { size } from '../constants/theme';
 
 export function useLayout() {
   const { width, height } = useWindowDimensions();
-  const wide = width >= size.twoColumnsFrom;
   return {
-    wide,
+    width,
+    height,
+    wide: width >= size.twoColumnsFrom,
+    tall: height >= size.tallFrom,
     sideways: height < size.shortBelow && width > 1.5 * height && width > size.dialog,
   };
 }

@@ -14,11 +14,12 @@ export function useOpenCalculator() {
         toast('needsNewerApp', true);
         return;
       }
+      const params = { id, form: row && storedForm(row), savedId: row?.name && row.id };
       // One calculator is open at a time, so that two cannot disagree about the last inputs.
       const others = navigation.getState().routes.filter(({ name }) => name !== 'calculator');
       navigation.reset({
         index: others.length,
-        routes: [...others, { name: 'calculator', params: { id, form: row && storedForm(row) } }],
+        routes: [...others, { name: 'calculator', params }],
       });
     },
     [navigation, toast],

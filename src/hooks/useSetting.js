@@ -1,13 +1,14 @@
-import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { settings } from '../utils/store/userData';
+import { selectSetting } from '../utils/store/selectors';
+import { lastInputs, settings } from '../utils/store/userData';
 
 export function useSetting(name) {
   const dispatch = useDispatch();
-  const value = useSelector(state => state.settings[name]);
-  const change = useCallback(
-    next => dispatch(settings.actions.changed({ [name]: next })),
-    [dispatch, name],
-  );
-  return [value, change];
+  function change(value) {
+    dispatch(settings.actions.changed({ [name]: value }));
+    if (name === 'unit') {
+      dispatch(lastInputs.actions.converted(value));
+    }
+  }
+  return [useSelector(state => selectSetting(state, name)), change];
 }

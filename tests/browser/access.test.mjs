@@ -40,31 +40,42 @@ async function tour(app, inspect) {
   for (const [id, { choices = {}, fields }] of Object.entries(JOBS)) {
     await app.tap(`tile-${id}`);
     await app.choose(choices);
-    await app.fill(fields);
-    await visit(id, 'unit-inch', 'how');
+    await inspect(`${id}, empty`);
+    await app.paste(fields);
+    await visit(`${id}, typing`, 'unit-inch');
+    await visit(id, 'readout', 'how');
     await app.tap('back');
   }
+  await app.tap('tile-templates', 'choice-profile-points');
+  await app.points([{ x: '20', z: '0', c: '1.5' }, { z: '-25', r: '1' }, { x: '10' }], app.paste);
+  await visit('points', 'point-2');
+  await app.tap('back');
   await visit('picker', 'tile-cutting', 'pin', 'picker-material');
   await visit('save dialog', 'picker-close', 'save');
   await app.find('save-name').fill('Drive-shaft-for-the-second-gearbox-op-20 传动轴第二道工序粗车');
   await app.tap('save-confirm');
-  await app.fill({ vc: '1,250', diameter: '12abc' });
+  await app.paste({ vc: '1,250', diameter: '12abc' });
   await visit('errors');
   await visit('Home', 'back');
   await visit('Saved', 'tab-saved');
+  await visit('row menu', 'saved-menu');
+  await app.tap('cancel');
   await visit('History', 'tab-history');
   await visit('confirmation', 'history-clear');
   await visit('Settings', 'cancel', 'tab-settings');
+  await visit('system B', 'choice-control-fanucB');
+  await visit('machine', 'cancel', 'field-power');
   await visit('About', 'open-about');
   await visit('Materials', 'back', 'open-materials');
   await visit('material dialog', 'material-add', 'material-save');
+  await visit('material keypad', 'field-densityGcm3');
 }
 
 for (const [size, locale] of [
   ['small', 'en-US'],
   ['small', 'zh-CN'],
   ['phone', 'en-US'],
-  ['sideways', 'en-US'],
+  ['narrowSideways', 'en-US'],
   ['tablet', 'zh-CN'],
 ]) {
   appTest(`every screen, ${size}, ${locale}`, { size, locale }, async app => {

@@ -1,10 +1,8 @@
-import { fire, start, open, tap, text, typed, write } from '../support/app';
+import { start, open, tap, text, typed, write } from '../support/app';
 import { workedExamples } from '../support/workedExamples';
 
 const OD = { diameter: '30', shoulderDiameter: '40', faceZ: '-20', radius: '3' };
 const BORE = { ...OD, diameter: '40', shoulderDiameter: '30' };
-const REMINDER = '(SET SPEED AND FEED FIRST)';
-const arc = (...moves) => ['G21', REMINDER, 'G18', ...moves];
 
 workedExamples('arc', {
   'OD, toward the chuck': {
@@ -16,13 +14,13 @@ workedExamples('arc', {
       'result-endZ': '-20.000 mm',
       'result-centreX': '36.000 mm',
       'result-centreZ': '-17.000 mm',
-      'program-arc': arc('G01 X30. Z-17.', 'G02 X36. Z-20. R3.'),
+      'program-arc': ['G01 X30. Z-17.', 'G02 X36. Z-20. R3.'],
     },
   },
   'OD, away from it': {
     choices: { travel: 'fromChuck' },
     fields: OD,
-    shows: { 'program-arc': arc('G01 X36. Z-20.', 'G03 X30. Z-17. R3.') },
+    shows: { 'program-arc': ['G01 X36. Z-20.', 'G03 X30. Z-17. R3.'] },
   },
   'bore, toward the chuck': {
     choices: { feature: 'bore' },
@@ -30,8 +28,41 @@ workedExamples('arc', {
     shows: {
       'result-centreX': '34.000 mm',
       'result-centreZ': '-17.000 mm',
-      'program-arc': arc('G01 X40. Z-17.', 'G03 X34. Z-20. R3.'),
+      'program-arc': ['G01 X40. Z-17.', 'G03 X34. Z-20. R3.'],
     },
+  },
+  'a round': {
+    choices: { corner: 'round' },
+    fields: { diameter: '45', faceZ: '-65', radius: '2' },
+    shows: {
+      'program-arc': ['G01 X41. Z-65.', 'G03 X45. Z-67. R2.'],
+      'field-shoulderDiameter': null,
+    },
+  },
+  'a taper into a fillet': {
+    fields: {
+      diameter: '34',
+      shoulderDiameter: '45',
+      faceZ: '-65',
+      radius: '3',
+      cylinderAngle: '2.8624',
+    },
+    shows: { 'program-arc': ['G01 X33.715 Z-62.15', 'G02 X39.707 Z-65. R3.'] },
+  },
+  'a 0.8 nose moves the program, and not the results': {
+    fields: { ...OD, noseRadius: '0.8' },
+    shows: {
+      'result-endX': '36.000 mm',
+      'program-arc': /RADIUS 0\.8 INCLUDED\)\nG01 X30\. Z-17\.8\nG02 X34\.4 Z-20\. R2\.2$/,
+    },
+  },
+  'a nose as large as its fillet': {
+    fields: { ...OD, noseRadius: '3' },
+    shows: { 'program-arc': ['G01 X30. Z-20.'] },
+  },
+  'a nose too large for its fillet': {
+    fields: { ...OD, radius: '0.5', noseRadius: '0.8' },
+    shows: { 'error-radius': /smaller than the nose/ },
   },
   'a radius that just fills the shoulder': {
     fields: { ...OD, diameter: '30.1', shoulderDiameter: '30.3', radius: '0.1' },
@@ -39,7 +70,7 @@ workedExamples('arc', {
   },
   'a radius that does not fit': {
     fields: { ...OD, radius: '5.1' },
-    shows: { 'error-radius': /taller than the shoulder.*5\.000 mm/ },
+    shows: { 'error-radius': /taller than the shoulder.*5 mm/ },
   },
   'a shoulder on the wrong side': {
     fields: BORE,
@@ -66,6 +97,19 @@ workedExamples('chamfer', {
     fields: { startX: '20', angle: '30', length: '1' },
     shows: { 'result-endX': '22.000 mm', 'result-axial': '1.732 mm' },
   },
+  'C1.5 on Ø20, with a 0.8 nose': {
+    choices: { given: 'finished' },
+    fields: { diameter: 'Ø20', length: 'C1.5', noseRadius: '0.8' },
+    shows: {
+      'result-startX': '17.000 mm',
+      'program-chamfer': ['G01 X16.063 Z0.', 'G01 X20. Z-1.969'],
+    },
+  },
+  'C1 in a Ø30 bore': {
+    choices: { side: 'id', given: 'finished' },
+    fields: { diameter: '30', length: '1' },
+    shows: { 'program-chamfer': ['G01 X32. Z0.', 'G01 X30. Z-1.'] },
+  },
   'through the axis': {
     choices: { side: 'id' },
     fields: { startX: '3', length: '2' },
@@ -88,8 +132,6 @@ workedExamples('taper', {
       'result-halfAngle': '5.711°',
       'result-includedAngle': '11.421°',
       'program-taper': [
-        'G21',
-        REMINDER,
         'G00 X44. Z2.',
         'G00 X30.',
         'G01 Z0.',
@@ -106,6 +148,46 @@ workedExamples('taper', {
   'a ratio typed in full': {
     fields: { largeDiameter: '40', length: '50', ratioOneTo: '1：10' },
     shows: { 'result-smallDiameter': '35.000 mm' },
+  },
+  'a taper typed as a fraction': {
+    fields: { largeDiameter: '50', smallDiameter: '40', ratioOneTo: '1/20' },
+    shows: { 'result-length': '200.000 mm', 'reading-ratioOneTo': '= 1:20' },
+  },
+  'a decimal that could be either': {
+    fields: { smallDiameter: '40', length: '50', ratioOneTo: '0.05' },
+    shows: { 'error-ratioOneTo': /1:20.*20:1/ },
+  },
+  'degrees, minutes and seconds': {
+    fields: { largeDiameter: '23.825', length: '81', angle: '1°26′16″' },
+    shows: { 'result-smallDiameter': '19.759 mm', 'line-includedAngle': /2°52′32″/ },
+  },
+  'a cone’s point': {
+    fields: { largeDiameter: '20', smallDiameter: '0', angle: '30' },
+    shows: { 'result-length': '17.321 mm' },
+  },
+  'Morse 3': {
+    unit: 'inch',
+    choices: { preset: 'MT3' },
+    shows: { 'result-smallDiameter': '0.7780 in', 'result-perFoot': '0.6023 in/ft' },
+  },
+  'another diameter is no longer the preset': {
+    choices: { preset: 'MT3' },
+    fields: { largeDiameter: '30' },
+    shows: { 'picker-preset': 'None' },
+  },
+  'a bore starts at its large end': {
+    choices: { side: 'bore' },
+    fields: PIN,
+    shows: {
+      'program-taper': [
+        'G00 X29. Z2.',
+        'G00 X40.',
+        'G01 Z0.',
+        'G01 X30. Z-50.',
+        'G01 X29.',
+        'G00 Z2.',
+      ],
+    },
   },
   'd, L and an included angle': {
     choices: { angleIs: 'included' },
@@ -134,7 +216,7 @@ workedExamples('taper', {
   },
   'a fourth value that does not': {
     fields: { ...PIN, angle: '6' },
-    shows: { 'error-angle': /5\.711°/ },
+    shows: { 'error-angle': /5\.7106°/ },
   },
   'ratio and angle are one fact': {
     fields: { length: '50', ratioOneTo: '5', angle: '5.711' },
@@ -146,7 +228,7 @@ workedExamples('taper', {
   },
   'longer than its cone': {
     fields: { largeDiameter: '10', length: '60', ratioOneTo: '5' },
-    shows: { 'error-length': /50\.000 mm/ },
+    shows: { 'error-length': /50 mm/ },
   },
 });
 
@@ -156,7 +238,7 @@ test('± gives a minus to type after, and flips a converted value exactly', asyn
   await tap('sign-faceZ');
   expect(typed('faceZ')).toBe('-');
   await write('field-faceZ', '-20');
-  await fire('field-faceZ', 'blur');
+  await tap('key-done');
   await tap('unit-inch', 'sign-faceZ', 'unit-mm');
-  expect([typed('faceZ'), text('result-endZ')]).toEqual(['20', '20.000 mm']);
+  expect([typed('faceZ'), text('result-endZ')]).toEqual(['20.000', '20.000 mm']);
 });

@@ -14,7 +14,7 @@ workedExamples('triangle', {
   },
   'a third value that disagrees': {
     fields: { sideA: '3', sideB: '4', sideC: '5.1' },
-    shows: { 'error-sideC': /5\.000 mm/ },
+    shows: { 'error-sideC': /give 5 mm/ },
   },
   'angles alone': {
     fields: { angleA: '30', angleB: '60' },
@@ -51,10 +51,15 @@ workedExamples('triangle', {
     fields: { sideA: '5', sideB: '10', angleA: '30' },
     shows: { 'result-angleB': '90.000°', 'notice-ambiguous': null },
   },
+  'SSA, touching as a drawing rounds it': {
+    choices: mode('ssa'),
+    fields: { sideA: '7.071', sideB: '10', angleA: '45' },
+    shows: { 'result-angleB': '90.000°' },
+  },
   'SSA, out of reach': {
     choices: mode('ssa'),
     fields: { sideA: '4', sideB: '10', angleA: '30' },
-    shows: { 'error-sideA': /at least 5\.000 mm/ },
+    shows: { 'error-sideA': /at least 5 mm/ },
   },
 });
 

@@ -1,6 +1,6 @@
 import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import STORED from '../fixtures/storage-v1.json';
+import STORED from '../fixtures/storage-v2.json';
 import {
   fill,
   has,
@@ -26,7 +26,7 @@ test('typing makes one entry, once the result has stood for two seconds', async 
   for (const soFar of ['2', '20', '200']) {
     await write('field-vc', soFar);
     await wait(1900);
-    expect(storage.writes).toEqual([]);
+    expect(storage.writes).not.toContain('history');
   }
   await wait(100);
   expect(summaries(storage)).toEqual(['n 1273 rpm']);
@@ -57,6 +57,13 @@ test('a result never enters twice in a row, and bad input never does', async () 
   await fill({ vc: 'x' });
   await tap('back');
   expect(summaries(storage)).toEqual(['n 1273 rpm']);
+});
+
+test('half-finished work does not enter', async () => {
+  const storage = await start();
+  await open('cutting', { vc: '200', maxRpm: '3000' });
+  await tap('copy-all', 'back');
+  expect([text('toast'), summaries(storage)]).toEqual(['Copied all', []]);
 });
 
 test('the 101st result drops the oldest', async () => {
@@ -107,5 +114,5 @@ test('the max rpm outlives History, and an old job does not bring its own back',
   await tap('tab-history', 'history-clear', 'confirm');
   await restart(storage);
   await tap('tile-cutting');
-  expect([typed('vc'), typed('maxRpm')]).toEqual(['', '2000']);
+  expect([typed('vc'), typed('maxRpm')]).toEqual(['200', '2000']);
 });

@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import STORED from '../fixtures/storage-v1.json';
+import STORED from '../fixtures/storage-v2.json';
 import {
   all,
+  fill,
   has,
   open,
   restart,
@@ -25,7 +26,7 @@ test('a calculation is saved, reopened, renamed and deleted', async () => {
   await tap('tab-calculators');
   await open('taper', PIN);
   await tap('save');
-  expect(screen.getByTestId('save-name').props.value).toBe('Taper · D 40 mm · d 30 mm');
+  expect(screen.getByTestId('save-name').props.value).toBe('Taper · D 40 mm · d 30 mm · L 50 mm');
   await write('save-name', 'Pin');
   await tap('save-confirm');
   expect(text('toast')).toBe('Saved');
@@ -42,7 +43,38 @@ test('a calculation is saved, reopened, renamed and deleted', async () => {
   await tap('save-confirm', 'saved-menu', 'saved-delete', 'cancel');
   expect(names()).toEqual(['Dowel']);
   await tap('saved-menu', 'saved-delete', 'confirm');
-  expect([has('empty'), storage.parsed('saved')]).toEqual([true, null]);
+  expect([has('empty'), storage.parsed('saved')]).toEqual([true, []]);
+});
+
+test('a saved job shows its name, outlasts a visit to Settings, and can be updated or saved anew', async () => {
+  const storage = await start();
+  await open('taper', PIN);
+  await saveAs('Pin');
+  await tap('back', 'tab-saved', 'saved-row', 'tab-settings', 'tab-calculators');
+  expect([text('job-name'), has('keypad')]).toEqual(['Pin', false]);
+  await fill({ length: '60' });
+  await tap('save', 'save-update');
+  await fill({ length: '70' });
+  await tap('save', 'save-confirm');
+  expect(
+    storage.parsed('saved').map(({ name, inputs }) => [name, inputs.fields.length.value]),
+  ).toEqual([
+    ['Pin (2)', 70],
+    ['Pin', 60],
+  ]);
+  await tap('reset');
+  expect(has('job-name')).toBe(false);
+});
+
+test('suggested names tell zones apart, and a search finds them', async () => {
+  await start();
+  for (const nominal of ['50', '80']) {
+    await open('tolerance', { nominal });
+    await tap('save', 'save-confirm', 'back');
+  }
+  await tap('tab-saved');
+  await write('saved-search', 'H7');
+  expect(names().sort()).toEqual(['Tolerance · Ø50 H7', 'Tolerance · Ø80 H7']);
 });
 
 test('a row reopens in its own unit, with the exact values behind its fields', async () => {

@@ -4,25 +4,33 @@
  */
 export function createMemoryStorage(contents = {}) {
   const texts = new Map(
-    Object.entries(contents).map(([key, value]) => [
-      key,
-      typeof value === 'string' ? value : JSON.stringify(value),
-    ]),
+    Object.entries({ version: 2, ...contents })
+      .filter(([, value]) => value !== undefined)
+      .map(([key, value]) => [key, typeof value === 'string' ? value : JSON.stringify(value)]),
   );
-  const before = {};
-  const writes = [];
-  async function write(key, change) {
-    await before.set?.(key);
-    writes.push(key);
-    change();
-  }
+  const [before, writes, listeners] = [{}, [], []];
   return {
-    async get(key) {
-      await before.get?.(key);
-      return texts.get(key) ?? null;
+    async update(keys, change) {
+      for (const key of keys) {
+        await before.get?.(key);
+      }
+      const changed = Object.entries(
+        change(Object.fromEntries(keys.map(key => [key, texts.get(key) ?? null]))),
+      );
+      for (const [key] of changed) {
+        await before.set?.(key);
+      }
+      for (const [key, text] of changed) {
+        writes.push(key);
+        texts.set(key, text);
+      }
     },
-    set: (key, text) => write(key, () => texts.set(key, text)),
-    remove: key => write(key, () => texts.delete(key)),
+    onChangeElsewhere: listener => listeners.push(listener),
+    /** As a second window would. */
+    writeElsewhere(key, value) {
+      texts.set(key, JSON.stringify(value));
+      listeners.forEach(listener => listener([key]));
+    },
     texts,
     before,
     writes,

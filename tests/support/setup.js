@@ -10,6 +10,9 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 );
 jest.mock('@react-native-clipboard/clipboard', () => ({ setString: jest.fn() }));
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
-jest.mock('react-native-localize', () => ({ findBestLanguageTag: jest.fn() }));
+jest.mock('react-native-localize', () => ({
+  findBestLanguageTag: jest.fn(),
+  getNumberFormatSettings: jest.fn(() => ({ decimalSeparator: '.' })),
+}));
 
 fc.configureGlobal({ seed: 286, numRuns: 200 });

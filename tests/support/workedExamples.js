@@ -1,23 +1,24 @@
 import { createMemoryStorage } from './memoryStorage';
-import { choose, fill, has, start, tap, text, typed } from './app';
+import { blocks, choose, fill, fillPoints, has, start, tap, text, typed } from './app';
 
 /**
  * Runs each example through a calculator's screen. `shows` maps a test id to its whole text, to a
- * pattern, to a program's lines after the two opening comments, or to null if it must be absent.
+ * pattern, to a program's blocks without its comments, or to null if it must be absent.
  */
 export function workedExamples(calculator, examples) {
   test.each(Object.entries(examples))(`${calculator}: %s`, async (_, example) => {
-    const { settings, unit, choices = {}, fields = {}, then = [], shows } = example;
+    const { settings, unit, choices = {}, fields = {}, points = [], then = [], shows } = example;
     await start(createMemoryStorage(settings && { settings }));
     await tap(`tile-${calculator}`, ...(unit ? [`unit-${unit}`] : []));
     await choose(choices);
     await fill(fields);
+    await fillPoints(points);
     await tap(...then);
     for (const [id, expected] of Object.entries(shows)) {
       if (expected === null) {
         expect([id, has(id)]).toEqual([id, false]);
       } else if (Array.isArray(expected)) {
-        expect(text(id).split('\n').slice(2)).toEqual(expected);
+        expect(blocks(id.slice('program-'.length))).toEqual(expected);
       } else {
         const shown = id.startsWith('field-') ? typed(id.slice('field-'.length)) : text(id);
         expect([id, shown]).toEqual([

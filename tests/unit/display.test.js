@@ -48,6 +48,12 @@ test.each([
   [{ decimals: 2 }, 0.0065, 'deviation', '+0.0065 mm'],
   [{ decimals: 4 }, 0, 'deviation', '0.000 mm'],
   [{ unit: 'inch', decimals: 2 }, 25.4, 'limit', '1.00000 in'],
+  [{ unit: 'inch', decimals: 2 }, 25.4 / 32, 'lead', '0.03125 in'],
+  [{ decimals: 2 }, 25.4 / 13, 'lead', '1.9538 mm'],
+  [{ unit: 'inch', decimals: 2 }, 12.7, 'coordinate', '0.5000 in'],
+  [{ decimals: 2 }, 16.9328, 'size', '16.933 mm'],
+  [{ unit: 'inch' }, 5.4344, 'power', '7.29 hp'],
+  [{ unit: 'inch' }, 49.4033, 'torque', '36.4 lbf·ft'],
   [{ language: 'zh' }, 800, 'rpm', '800 r/min'],
 ])('with %j, %d as %s shows as %s', (settings, value, quantity, text) => {
   expect(displayFor(settings).amount(value, quantity)).toBe(text);
@@ -57,7 +63,7 @@ test.each([
   [50, '1.9685'],
   [25.4, '1.000'],
   [0.2, '0.007874'],
-  [1000, '39.370'],
+  [1000, '39.3701'],
 ])('%d mm fills an inch field as %s', (value, text) => {
-  expect(displayFor({ unit: 'inch' }).input(value, 'length')).toBe(text);
+  expect(displayFor({ unit: 'inch' }).converted(value, 'length')).toBe(text);
 });

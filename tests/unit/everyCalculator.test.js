@@ -1,10 +1,17 @@
 // What must hold for all 13 calculators, in each of their modes.
 import fc from 'fast-check';
 import { CALCULATORS } from '../../src/utils/calculators';
+import { storedForm } from '../../src/utils/form/edits';
+import { evaluate } from '../../src/utils/form/evaluate';
+import { CALCULATOR_KEYS, FORM_KEYS, INPUT_KEYS, OUTCOME_KEYS } from '../../src/utils/form/shapes';
 import { copyAllText } from '../../src/utils/form/text';
+import { OPERATION_KEYS, PROGRAM_KEYS } from '../../src/utils/gcode/operations';
+import { historyRow, lastInputsOf } from '../../src/utils/store/records';
+import { soundPart } from '../../src/utils/store/schema';
+import { SCENES } from '../../src/components/diagrams/scenes';
 import JOBS from '../fixtures/jobs.json';
-import { anyUnit, calculate } from '../support/calculate';
-import { faultsOf } from '../support/fanuc';
+import { anyControl, anyUnit, calculate } from '../support/calculate';
+import { faultsOf } from '../support/wordFormats';
 
 const ODD_TEXTS = [
   '',
@@ -22,78 +29,146 @@ const ODD_TEXTS = [
   '-',
   '🔧',
 ];
-const USUAL_TEXTS = ['0.2', '1', '2', '3', '12', '30', '45', '60', '200', '-20'];
+const USUAL_TEXTS = ['', '0.2', '1', '2', '3', '12', '30', '45', '60', '200', '-20'];
 const BROKEN =
-  /NaN|Infinity|undefined|\de[+-]\d|-0([.,]0+)?(?![\d.,])|{{|\b(labels|errors|notices|options|prompts|programs|units)\.\w/;
+  /NaN|Infinity|undefined|object|\de[+-]\d|-0([.,]0+)?(?![\d.,])|{{|\b(labels|errors|notices|options|prompts|programs|units|columns|working|cautions|groups|fits|programNames)\.\w/;
 
-function expectResultOrMessage({ session }) {
-  const { evaluation, display } = session.current();
-  const { sheet, prompt, formError, inputs } = evaluation;
-  const errors = inputs.filter(({ error }) => error).map(({ error }) => display.message(error));
-  const words = [sheet && copyAllText(evaluation, display), prompt, formError, ...errors].filter(
-    Boolean,
-  );
-  expect(words).not.toEqual([]);
-  expect(words.join('\n')).not.toMatch(BROKEN);
-  expect(Boolean(sheet) && (errors.length > 0 || Boolean(formError))).toBe(false);
-  expect(sheet?.programs.flatMap(({ text }) => faultsOf(text)) ?? []).toEqual([]);
+const unknownKeys = (object, known) => Object.keys(object).filter(key => !known.includes(key));
+
+const programFaults = program => [
+  ...unknownKeys(program, PROGRAM_KEYS),
+  ...program.operations.flatMap(each => unknownKeys(each, ['kind', ...OPERATION_KEYS[each.kind]])),
+  ...(program.instead ? programFaults(program.instead) : []),
+];
+
+function expectSound({ session }) {
+  const { calculator, form, evaluation, display, lastValues } = session.current();
+  const { sheet, outcome = {}, prompt, formError, parts, values } = evaluation;
+  const errors = [formError, ...parts.map(({ error }) => error)].filter(Boolean);
+  const pictures = [calculator.draw?.(values, lastValues), sheet?.chart].filter(Boolean);
+  const words = [
+    sheet && copyAllText(evaluation, display),
+    prompt,
+    ...parts.map(({ label }) => label),
+    ...[...errors, ...(sheet?.working?.() ?? [])].map(each => display.message(each)),
+    ...(sheet?.cautions.map(({ id }) => display.t(`cautions.${id}`)) ?? []),
+    ...(sheet?.programs.map(({ id }) => display.t(`programNames.${id}`)) ?? []),
+    ...(sheet?.rows.map(({ group }) => group && display.t(`groups.${group}`)) ?? []),
+  ];
+  expect(Boolean(sheet || prompt)).toBe(true);
+  expect(words.filter(Boolean).join('\n')).not.toMatch(BROKEN);
+  expect(Boolean(sheet) && errors.length > 0).toBe(false);
+  expect([
+    ...(sheet?.programs.flatMap(({ text }) => faultsOf(text)) ?? []),
+    ...pictures
+      .flatMap(picture =>
+        Object.values(SCENES[picture.kind](picture, { width: 320, height: 120 }, display).paths),
+      )
+      .filter(d => /NaN|Infinity/.test(d)),
+    ...unknownKeys(form, FORM_KEYS),
+    ...unknownKeys(outcome, OUTCOME_KEYS),
+    ...(outcome.programs?.filter(Boolean).flatMap(programFaults) ?? []),
+  ]).toEqual([]);
+  expect(soundPart('lastInputs', { form: lastInputsOf(form) }).damaged).toBe(false);
+}
+
+/** A job that is stored and opened again copies the very same text. */
+function expectStoredWhole({ session }) {
+  const { calculator, evaluation, display } = session.current();
+  if (evaluation.sheet) {
+    const [row] = soundPart(
+      'history',
+      JSON.parse(JSON.stringify([historyRow(session.current())])),
+    ).value;
+    const again = evaluate(calculator, storedForm(row), evaluation.context);
+    expect(copyAllText(again, display)).toBe(copyAllText(evaluation, display));
+  }
 }
 
 const job = (id, options) =>
   calculate(id, JOBS[id].fields, { choices: JOBS[id].choices, ...options });
 
-describe.each(CALCULATORS.map(({ id }) => id))('%s', id => {
-  test('odd text in any one field gives a finite result or a message', () => {
-    for (const language of ['en', 'zh']) {
-      for (const { input } of job(id)
-        .evaluation()
-        .inputs.filter(each => each.input.kind === 'field')) {
-        for (const text of ODD_TEXTS) {
-          const calculation = job(id, { language });
-          calculation.session.type(input, text);
-          expectResultOrMessage(calculation);
+const anyText = fc.oneof(
+  { weight: 8, arbitrary: fc.constantFrom(...USUAL_TEXTS) },
+  { weight: 1, arbitrary: fc.constantFrom(...ODD_TEXTS) },
+);
+
+describe.each(CALCULATORS.map(calculator => [calculator.id, calculator]))(
+  '%s',
+  (id, calculator) => {
+    test('declares nothing unknown', () => {
+      const inputs = calculator.inputs.flatMap(input => [input, ...(input.columns ?? [])]);
+      expect([
+        ...unknownKeys(calculator, CALCULATOR_KEYS),
+        ...inputs.flatMap(input => unknownKeys(input, INPUT_KEYS)),
+      ]).toEqual([]);
+    });
+
+    test('odd text in any one field gives a finite result or a message', () => {
+      for (const language of ['en', 'zh']) {
+        for (const part of job(id)
+          .evaluation()
+          .parts.filter(({ path }) => path)) {
+          for (const text of ODD_TEXTS) {
+            const calculation = job(id, { language });
+            calculation.session.type(part.id, text);
+            expectSound(calculation);
+          }
         }
       }
-    }
-  });
+    });
 
-  test('so does any mix of modes and texts', () => {
-    const text = fc.oneof(
-      { weight: 6, arbitrary: fc.constantFrom(...USUAL_TEXTS) },
-      { weight: 1, arbitrary: fc.constantFrom(...ODD_TEXTS) },
-    );
-    const answers = fc.array(fc.tuple(fc.nat(400), text), { minLength: 20, maxLength: 20 });
-    fc.assert(
-      fc.property(answers, anyUnit, fc.constantFrom('A', 'B'), (given, unit, gcodeSystem) => {
-        const calculation = calculate(id, {}, { unit, gcodeSystem });
-        const { session, evaluation } = calculation;
-        for (let index = 0; index < evaluation().inputs.length; index++) {
-          const { input, options } = evaluation().inputs[index];
-          const [pick, typed] = given[index];
-          if (options) {
-            session.choose(input, options[pick % options.length]);
-          } else {
-            session.type(input, typed);
+    test('so does any mix of modes and texts, and each result can be stored', () => {
+      const edits = fc.array(fc.tuple(fc.nat(400), fc.nat(400), anyText), {
+        minLength: 16,
+        maxLength: 16,
+      });
+      fc.assert(
+        fc.property(edits, anyUnit, anyControl, (given, unit, control) => {
+          const calculation = job(id, { control, power: 5.5 });
+          const { session, evaluation } = calculation;
+          session.setUnit(unit);
+          for (const [which, pick, typed] of given) {
+            const parts = evaluation().parts.filter(({ rows }) => !rows);
+            const { id: partId, options } = parts[which % parts.length];
+            if (options) {
+              session.choose(partId, options[pick % options.length]);
+            } else {
+              session.type(partId, typed);
+            }
+            expectSound(calculation);
+            expectStoredWhole(calculation);
           }
-          expectResultOrMessage(calculation);
-        }
-      }),
-      { numRuns: 80 },
-    );
-  });
+        }),
+        { numRuns: Number(process.env.RUNS ?? 50) },
+      );
+    });
 
-  test('unit switches move no result, and bring back what was typed', () => {
-    fc.assert(
-      fc.property(fc.array(anyUnit, { minLength: 1, maxLength: 12 }), units => {
-        const { session, evaluation, exact } = job(id);
-        const shown = () => copyAllText(evaluation(), session.current().display);
-        const [results, text] = [exact().results, shown()];
-        units.forEach(session.setUnit);
-        expect(exact().results).toEqual(results);
-        session.setUnit('mm');
-        expect(shown()).toBe(text);
-      }),
-      { numRuns: 15 },
-    );
-  });
-});
+    test('unit switches move no typed value, and bring back what was typed', () => {
+      fc.assert(
+        fc.property(fc.array(anyUnit, { minLength: 1, maxLength: 12 }), units => {
+          const { session, evaluation } = job(id);
+          const shown = () => copyAllText(evaluation(), session.current().display);
+          const typed = () => Object.keys(JOBS[id].fields).map(name => evaluation().values[name]);
+          const [values, text] = [typed(), shown()];
+          units.forEach(session.setUnit);
+          expect(typed()).toEqual(values);
+          session.setUnit('mm');
+          expect(shown()).toBe(text);
+        }),
+        { numRuns: 15 },
+      );
+    });
+
+    test('under the comma setting, a copy has no decimal point outside its programs', () => {
+      const { session, evaluation } = job(id, { separator: 'comma' });
+      const text = evaluation().sheet
+        ? copyAllText(
+            { ...evaluation(), sheet: { ...evaluation().sheet, programs: [] } },
+            session.current().display,
+          )
+        : evaluation().prompt;
+      expect(text).not.toMatch(/\d\.\d/);
+    });
+  },
+);

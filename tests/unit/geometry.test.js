@@ -75,15 +75,14 @@ test('each hole lies on its circle, evenly spaced from the start angle', () => {
 
 test('a diagram stretches a sliver until it can be seen, and says so', () => {
   const box = { x: 0, y: 0, width: 100, height: 100 };
-  const fitted = (x, y) =>
-    fitToBox(
-      [
-        { x: 0, y: 0 },
-        { x, y },
-      ],
-      box,
-      20,
-    );
+  function fitted(x, y) {
+    const points = [
+      { x: 0, y: 0 },
+      { x, y },
+    ];
+    const { place, stretched } = fitToBox(points, box, 20);
+    return { placed: points.map(place), stretched };
+  }
   expect(fitted(1000, 1)).toEqual({
     placed: [
       { x: 0, y: 60 },

@@ -1,13 +1,13 @@
 import { SETTING_OPTIONS } from '../../constants/settings';
-import { useTools } from '../../hooks/calculatorContext';
-import { Choice } from '../ui/Choice';
+import { useFormDisplay, useSession } from '../../hooks/formContext';
 import { Header } from '../shell/Header';
+import { Choice } from '../ui/Choice';
 
-export function CalculatorHeader() {
-  const { display, actions } = useTools();
-  const { t } = display;
+export function CalculatorHeader({ jobName }) {
+  const session = useSession();
+  const { t, unit } = useFormDisplay();
   return (
-    <Header back title={t('name')}>
+    <Header back title={t('name')} subtitle={jobName}>
       <Choice
         compact
         testID="unit"
@@ -16,8 +16,8 @@ export function CalculatorHeader() {
           value,
           label: t(`settings.options.unit.${value}`),
         }))}
-        value={display.unit}
-        onChoose={actions.setUnit}
+        value={unit}
+        onChoose={session.setUnit}
       />
     </Header>
   );

@@ -1,15 +1,18 @@
-import { useTools } from '../../hooks/calculatorContext';
+import { useFormDisplay } from '../../hooks/formContext';
+import { useActions } from '../../hooks/useCalculatorActions';
 import { Touch } from '../ui/Touch';
 
 /** A long press, or a screen reader's action, copies `textOf(sheet, display)`. */
 export function CopyLine({ textOf, ...props }) {
-  const { display, actions } = useTools();
-  const copy = () => actions.copyLine(textOf);
+  const { copyLine } = useActions();
+  const { t } = useFormDisplay();
+  const copy = () => copyLine(textOf);
   return (
     <Touch
       {...props}
+      namedByText
       onLongPress={copy}
-      accessibilityActions={[{ name: 'copy', label: display.t('calculator.copyLine') }]}
+      accessibilityActions={[{ name: 'copy', label: t('calculator.copyLine') }]}
       onAccessibilityAction={copy}
     />
   );

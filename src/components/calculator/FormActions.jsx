@@ -1,33 +1,32 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
+import { useFormValue } from '../../hooks/formContext';
+import { useActions } from '../../hooks/useCalculatorActions';
 import { useFavorite } from '../../hooks/useFavorite';
+import { raiseShield } from '../../utils/navigation/tapShield';
 import { Button } from '../ui/Button';
 import { Bookmark, Reset, Star } from '../ui/icons';
 
-function SaveButton() {
-  const { display, actions } = useTools();
-  const disabled = useEvaluation(({ sheet }) => !sheet);
-  return (
-    <Button
-      testID="save"
-      icon={Bookmark}
-      title={display.t('save')}
-      disabled={disabled}
-      onPress={() => actions.showDialog({ save: true })}
-      style={styles.button}
-    />
-  );
-}
-
 export function FormActions() {
-  const { calculator, display, actions } = useTools();
-  const { t } = display;
-  const [pinned, togglePin] = useFavorite(calculator.id);
-
+  const { openSaveDialog, reset } = useActions();
+  const { id, t, disabled } = useFormValue(
+    ({ calculator, display, evaluation, lastSheet, typing }) => ({
+      id: calculator.id,
+      t: display.t,
+      disabled: !(evaluation.sheet || (typing && lastSheet)),
+    }),
+  );
+  const [pinned, togglePin] = useFavorite(id);
   return (
     <View style={styles.row}>
-      <SaveButton />
+      <Button
+        testID="save"
+        icon={Bookmark}
+        title={t('save')}
+        disabled={disabled}
+        onPress={openSaveDialog}
+        style={styles.button}
+      />
       <Button
         testID="pin"
         icon={Star}
@@ -40,7 +39,10 @@ export function FormActions() {
         testID="reset"
         icon={Reset}
         title={t('calculator.reset')}
-        onPress={actions.reset}
+        onPress={() => {
+          raiseShield();
+          reset();
+        }}
         style={styles.button}
       />
     </View>

@@ -1,76 +1,123 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, panel, size, space, type } from '../../constants/theme';
-import { useSheet, useTools } from '../../hooks/calculatorContext';
+import { colors, fontSize, panel, size, space, type } from '../../constants/theme';
+import { useFormDisplay, useFormValue } from '../../hooks/formContext';
+import { useActions } from '../../hooks/useCalculatorActions';
 import { useFittedFont } from '../../hooks/useFittedFont';
 import { programNote } from '../../utils/form/text';
+import { routesForTab } from '../../utils/navigation/tabs';
 import { Button } from '../ui/Button';
-import { Copy } from '../ui/icons';
-import { SettingChoice } from '../form/SettingChoice';
+import { ChevronRight, Copy } from '../ui/icons';
+import { Touch } from '../ui/Touch';
 
-const FIT = { min: 13, max: type.program.fontSize, padding: 2 * space.md };
+const FIT = { min: fontSize.smallCode, max: fontSize.body, padding: 2 * space.md };
 
-const ProgramTop = memo(function ProgramTop({ id, title }) {
-  const { display, actions } = useTools();
-  const copy = display.t('calculator.copy');
-  return (
-    <View style={styles.top}>
-      <Text role="heading" aria-level={2} style={styles.title}>
-        {title}
-      </Text>
-      <Button
-        testID={`copy-program-${id}`}
-        icon={Copy}
-        title={copy}
-        label={`${copy}: ${title}`}
-        onPress={() => actions.copyProgram(id)}
-        style={styles.copy}
-      />
-    </View>
-  );
+const programIn = (sheet, id) => sheet?.programs.find(each => each.id === id);
+
+/** Neighbouring lines of one style as one run, since each nested Text costs a render. */
+function runsOf(lines, columns) {
+  const runs = [];
+  lines.forEach(({ text, isComment }, index) => {
+    // A block that must wrap is tinted, so that its tail is not typed in as a block of its own.
+    const style = isComment ? styles.comment : text.length > columns ? styles.wrapped : undefined;
+    const line = index < lines.length - 1 ? `${text}\n` : text;
+    if (runs.length > 0 && runs.at(-1).style === style) {
+      runs.at(-1).text += line;
+    } else {
+      runs.push({ style, text: line });
+    }
+  });
+  return runs;
+}
+
+const Run = memo(function Run({ style, text }) {
+  return style ? <Text style={style}>{text}</Text> : text;
 });
 
-const ProgramPanel = memo(function ProgramPanel({ id, title, text }) {
-  const commentsEnd = text.search(/^[^(]/m);
-  const blocks = text.slice(commentsEnd).split('\n');
-  const { fontSize, columns, onLayout } = useFittedFont(
-    Math.max(...blocks.map(({ length }) => length)),
-    FIT,
+/** It keeps its lines, blank, while an input is half typed. */
+function ProgramText({ id }) {
+  const { lines, current } = useFormValue(({ evaluation, lastSheet }) => ({
+    lines: programIn(lastSheet, id)?.lines,
+    current: Boolean(evaluation.sheet),
+  }));
+  const blocks = lines?.filter(({ isComment }) => !isComment) ?? [];
+  const fitted = useFittedFont(Math.max(0, ...blocks.map(({ text }) => text.length)), FIT);
+  return (
+    <Text
+      testID={current ? `program-${id}` : undefined}
+      style={[styles.code, fitted.fontSize < FIT.max && { fontSize: fitted.fontSize }]}
+      onLayout={fitted.onLayout}
+    >
+      {runsOf(lines ?? [], fitted.columns).map(({ style, text }, index) => (
+        <Run
+          key={index}
+          style={current ? style : undefined}
+          text={current ? text : text.replace(/.+/g, ' ')}
+        />
+      ))}
+    </Text>
   );
-  // A block that must still wrap is tinted, so that its tail is not typed in as a block of its own.
-  const body = blocks.flatMap((block, index) => [
-    index > 0 && '\n',
-    block.length > columns ? (
-      <Text key={index} style={styles.wrapped}>
-        {block}
-      </Text>
-    ) : (
-      block
-    ),
-  ]);
+}
+
+const ProgramPanel = memo(function ProgramPanel({ id }) {
+  const { t } = useFormDisplay();
+  const { copyProgram } = useActions();
+  const [title, copy] = [t(`programs.${id}`), t('calculator.copy')];
   return (
     <View style={styles.panel}>
-      <ProgramTop id={id} title={title} />
-      <Text testID={`program-${id}`} style={[styles.code, { fontSize }]} onLayout={onLayout}>
-        <Text style={styles.comments}>{text.slice(0, commentsEnd)}</Text>
-        {body}
-      </Text>
+      <View style={styles.top}>
+        <Text role="heading" aria-level={2} style={styles.title}>
+          {title}
+        </Text>
+        <Button
+          testID={`copy-program-${id}`}
+          icon={Copy}
+          title={copy}
+          label={`${copy}: ${title}`}
+          onPress={() => copyProgram(id)}
+          style={styles.copy}
+        />
+      </View>
+      <ProgramText id={id} />
     </View>
   );
 });
 
-export function Programs() {
-  const { display } = useTools();
-  const programs = useSheet()?.programs ?? [];
+function ControlLink() {
+  const navigation = useNavigation();
+  const { display, control } = useFormValue(state => ({
+    display: state.display,
+    control: state.evaluation.context.machine.control,
+  }));
+  const { t } = display;
+  function openSettings() {
+    const routes = routesForTab(navigation.getState().routes, 'settings');
+    navigation.reset({ index: routes.length - 1, routes });
+  }
   return (
-    programs.length > 0 && (
-      <>
-        {programs.map(program => (
-          <ProgramPanel key={program.id} {...program} />
-        ))}
-        <SettingChoice name="gcodeSystem" hint={programNote(display)} />
-      </>
-    )
+    <View>
+      <Touch testID="open-control" namedByText onPress={openSettings} style={styles.link}>
+        <Text style={styles.control}>
+          {t('calculator.control', { name: t(`controls.${control}`) })}
+        </Text>
+        <Text style={styles.change}>{t('calculator.changeControl')}</Text>
+        <ChevronRight aria-hidden size={size.icon} color={colors.accent} />
+      </Touch>
+      <Text style={styles.note}>{programNote(display)}</Text>
+    </View>
+  );
+}
+
+export function Programs() {
+  const ids = useFormValue(({ lastSheet }) => lastSheet?.programs.map(({ id }) => id) ?? []);
+  return (
+    <>
+      {ids.map(id => (
+        <ProgramPanel key={id} id={id} />
+      ))}
+      {ids.length > 0 && <ControlLink />}
+    </>
   );
 }
 
@@ -89,5 +136,15 @@ const styles = StyleSheet.create({
   copy: { minHeight: size.target, paddingHorizontal: space.md },
   code: { ...type.program, padding: space.md },
   wrapped: { backgroundColor: colors.accentSurface },
-  comments: { fontSize: 12, color: colors.textMuted },
+  comment: { fontSize: fontSize.caption, color: colors.textMuted },
+  link: {
+    ...panel,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+  },
+  control: { ...type.option, flex: 1 },
+  change: { ...type.option, color: colors.accent },
+  note: { ...type.caption, marginTop: space.xs },
 });

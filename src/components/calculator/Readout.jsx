@@ -1,27 +1,39 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, size, space, type } from '../../constants/theme';
-import { useEvaluation, useTools } from '../../hooks/calculatorContext';
-import { resultLine, shortName } from '../../utils/form/text';
+import { colors, fontSize, size, space, type, unitType } from '../../constants/theme';
+import { useFormDisplay, useFormValue } from '../../hooks/formContext';
+import { useActions } from '../../hooks/useCalculatorActions';
+import { useLayout } from '../../hooks/useLayout';
+import { labelWithSymbol, resultLine } from '../../utils/form/text';
 import { Button } from '../ui/Button';
 import { Copy } from '../ui/icons';
-import { Amount } from './Amount';
 import { CopyLine } from './CopyLine';
+import { CautionTab, MessageApart } from './ReadoutMessages';
+import { ResultValue, rowOf } from './ResultValue';
 
-const LONG_VALUE = 7;
+// Characters, with the unit's counted as half.
+const LONG_VALUE = { withProgram: 7, without: 10 };
 
-const Headline = memo(function Headline({ id, caption, value, suffix, alone, caution }) {
+const Headline = memo(function Headline({ id, alone }) {
+  const { caption, long } = useFormValue(({ lastSheet }) => {
+    const { label, symbol, value = '', suffix = '' } = rowOf(lastSheet, id) ?? {};
+    return {
+      caption: labelWithSymbol(label, symbol),
+      long:
+        value.length + suffix.length / 2 >
+        LONG_VALUE[lastSheet?.programs.length ? 'withProgram' : 'without'],
+    };
+  });
   return (
-    <View style={!alone && styles.pair}>
-      <Text style={[styles.label, !alone && styles.pairLabel, caution && styles.caution]}>
+    <View>
+      <Text maxFontSizeMultiplier={1.1} style={alone ? styles.label : styles.smallLabel}>
         {caption}
       </Text>
-      <Amount
-        testID={`result-${id}`}
-        value={value}
-        suffix={suffix}
+      <ResultValue
+        id={id}
+        inReadout
+        style={alone && !long ? styles.value : styles.smallValue}
         unitStyle={styles.unit}
-        style={[styles.value, (!alone || value.length > LONG_VALUE) && styles.small]}
       />
     </View>
   );
@@ -29,87 +41,123 @@ const Headline = memo(function Headline({ id, caption, value, suffix, alone, cau
 
 const headlineLines = sheet => sheet.headline.map(resultLine).join('\n');
 
-function Headlines() {
-  const { sheet, prompt } = useEvaluation();
-  if (!sheet?.headline.length) {
-    return (
-      <Text testID="prompt" numberOfLines={3} style={styles.prompt}>
-        {prompt}
-      </Text>
-    );
-  }
-  const alone = sheet.headline.length === 1;
-  const rows = sheet.headline.map(row => ({ ...row, caption: alone ? row.label : shortName(row) }));
-  // The notice itself may be under the keyboard.
-  const caution = sheet.notices.some(({ tone }) => tone === 'caution');
+/** Through a half-typed value the headline only goes blank. The prompt comes at a pause. */
+const selectHeadline = ({ evaluation, lastSheet, typing }) =>
+  (evaluation.sheet ?? (typing ? lastSheet : undefined))?.headline.map(({ id }) => id) ?? [];
+
+function Prompt() {
+  const prompt = useFormValue(({ evaluation }) => evaluation.prompt);
+  return (
+    <Text testID="prompt" maxFontSizeMultiplier={1.1} style={styles.prompt}>
+      {prompt}
+    </Text>
+  );
+}
+
+function Headlines({ inRow, onPress }) {
+  const { t } = useFormDisplay();
+  const ids = useFormValue(selectHeadline);
   return (
     <CopyLine
-      label={rows.map(({ caption, value, suffix }) => `${caption} ${value}${suffix}`).join(', ')}
+      testID="readout"
+      accessibilityHint={t('calculator.showResults')}
       textOf={headlineLines}
-      style={styles.headlines}
+      onPress={onPress}
+      style={[styles.headlines, inRow && styles.inRow]}
     >
-      {rows.map(row => (
-        <Headline key={row.id} {...row} alone={alone} caution={caution} />
+      {ids.length === 0 && <Prompt />}
+      {ids.map(id => (
+        <Headline key={id} id={id} alone={ids.length === 1} />
       ))}
     </CopyLine>
   );
 }
 
-function CopyAll() {
-  const { display, actions } = useTools();
-  const disabled = useEvaluation(({ sheet }) => !sheet);
+// A button dims at a pause, and not for each half-typed value. Either way it copies nothing stale.
+const selectButtons = ({ evaluation: { sheet }, lastSheet, typing, display }) => ({
+  t: display.t,
+  programId: lastSheet?.programs[0]?.id,
+  disabled: !(sheet || (typing && lastSheet)),
+});
+
+function CopyButtons({ roomy }) {
+  const { copyAll, copyProgram } = useActions();
+  const { t, programId, disabled } = useFormValue(selectButtons);
+  const shared = {
+    disabled,
+    icon: roomy ? Copy : undefined,
+    style: roomy ? styles.wideButton : styles.button,
+  };
+  const copyCode =
+    programId && t('calculator.copyProgram', { name: t(`programNames.${programId}`) });
   return (
-    <Button
-      testID="copy-all"
-      tone="signal"
-      icon={Copy}
-      title={display.t('calculator.copyAll')}
-      disabled={disabled}
-      onPress={actions.copyAll}
-      style={styles.copy}
-    />
+    <>
+      {programId && (
+        <Button
+          {...shared}
+          testID="copy-code"
+          tone="onReadout"
+          title={copyCode}
+          onPress={() => copyProgram(programId)}
+        />
+      )}
+      <Button
+        {...shared}
+        testID="copy-all"
+        tone="copy"
+        title={t('calculator.copyAll')}
+        onPress={copyAll}
+      />
+    </>
   );
 }
 
-/** Outside the scrolling part, so it stays above the keyboard and the first tap on it counts. */
-export function Readout() {
-  const { t } = useTools().display;
+/** Outside the scrolling part, so that the answer stays in view. Its height never changes. */
+export function Readout({ width, onPress }) {
+  const { t } = useFormDisplay();
+  const { sideways } = useLayout();
+  const inRow = width >= size.dialog;
+  const roomy = width >= size.twoColumnsFrom;
   return (
     <View style={styles.readout}>
-      <View style={styles.row}>
-        <Headlines />
-        <CopyAll />
+      <CautionTab />
+      <View style={[styles.row, sideways && inRow && styles.lowRow]}>
+        <Headlines inRow={inRow} onPress={onPress} />
+        <CopyButtons roomy={roomy} />
       </View>
-      <Text testID="reference-only" style={styles.footer}>
+      <Text testID="reference-only" maxFontSizeMultiplier={1.1} style={styles.footer}>
         {t('calculator.footer')}
       </Text>
+      <MessageApart />
     </View>
   );
 }
+
+const muted = { color: colors.onReadoutMuted };
 
 const styles = StyleSheet.create({
   readout: {
     backgroundColor: colors.readout,
     paddingHorizontal: space.md,
-    paddingTop: space.sm,
-    paddingBottom: 6,
-    gap: space.xs,
+    paddingTop: space.xs,
+    paddingBottom: 2,
   },
-  row: {
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 78 },
+  lowRow: { minHeight: 64 },
+  headlines: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  inRow: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: space.sm,
-    minHeight: size.field + space.xs,
+    justifyContent: 'flex-start',
+    gap: space.xl,
   },
-  headlines: { flex: 1, justifyContent: 'center' },
-  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: 6 },
-  label: { ...type.label, lineHeight: 18, color: colors.onReadoutMuted },
-  caution: { color: colors.copyAction },
-  pairLabel: { minWidth: space.lg },
-  value: { ...type.headline, color: colors.onReadout, flexShrink: 1 },
-  small: { fontSize: type.value.fontSize, lineHeight: type.value.lineHeight },
-  unit: { ...type.label, fontWeight: '400', color: colors.onReadoutMuted },
-  prompt: { ...type.body, fontSize: 15, lineHeight: 20, flex: 1, color: colors.onReadout },
-  copy: { width: '38%', maxWidth: 220 },
-  footer: { ...type.caption, color: colors.onReadoutMuted },
+  label: { ...type.label, ...muted, lineHeight: 18 },
+  smallLabel: { ...type.caption, ...muted, lineHeight: 14 },
+  value: { ...type.headline, color: colors.onReadout },
+  smallValue: { ...type.value, color: colors.onReadout, lineHeight: 24, height: 24 },
+  unit: { ...unitType, ...muted, fontSize: fontSize.smallCode },
+  prompt: { ...type.label, lineHeight: 18, flexShrink: 1, color: colors.onReadout },
+  button: { width: '24%', maxWidth: 110, minHeight: 64, paddingHorizontal: 2 },
+  wideButton: { width: 170 },
+  footer: { ...type.caption, ...muted },
 });

@@ -1,82 +1,112 @@
 import { memo } from 'react';
-import { StyleSheet, Text } from 'react-native';
-import { colors, space, type } from '../../constants/theme';
-import { useSheet, useTools } from '../../hooks/calculatorContext';
-import { lineOf, resultLine } from '../../utils/form/text';
-import { Notice } from '../ui/Notice';
-import { Amount } from './Amount';
+import { StyleSheet, Text, View } from 'react-native';
+import { colors, space, type, unitType } from '../../constants/theme';
+import { useFormDisplay, useFormValue } from '../../hooks/formContext';
+import { resultLine } from '../../utils/form/text';
 import { Card } from '../ui/Card';
+import { Notice } from '../ui/Notice';
 import { CopyLine } from './CopyLine';
+import { ResultValue, rowOf } from './ResultValue';
 
-const ResultRow = memo(function ResultRow({ inReadout, ...row }) {
-  const { id, label, symbol, value, suffix } = row;
+function Aside({ id }) {
+  const text = useFormValue(({ evaluation }) => rowOf(evaluation.sheet, id)?.aside ?? ' ');
+  return <Text style={styles.aside}>{text}</Text>;
+}
+
+function selectRow({ lastSheet, display }, id) {
+  const index = lastSheet?.rows.findIndex(row => row.id === id);
+  const { label, symbol, group, aside, isText } = lastSheet?.rows[index] ?? {};
+  const opensGroup = group && group !== lastSheet.rows[index - 1]?.group;
+  return {
+    label,
+    symbol,
+    isText,
+    hasAside: Boolean(aside),
+    heading: opensGroup && display.t(`groups.${group}`),
+  };
+}
+
+const ResultRow = memo(function ResultRow({ id }) {
+  const { label, symbol, isText, hasAside, heading } = useFormValue(state => selectRow(state, id));
   return (
-    <CopyLine
-      testID={`line-${id}`}
-      label={resultLine(row)}
-      textOf={sheet => lineOf(sheet, id)}
-      style={styles.row}
-    >
-      <Text style={styles.label}>
-        {label}
-        {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
-      </Text>
-      <Amount
-        testID={inReadout ? undefined : `result-${id}`}
-        value={value}
-        suffix={suffix}
-        style={styles.value}
-        unitStyle={styles.unit}
-      />
-    </CopyLine>
+    <>
+      {heading ? (
+        <Text role="heading" aria-level={3} style={styles.group}>
+          {heading}
+        </Text>
+      ) : null}
+      <CopyLine
+        testID={`line-${id}`}
+        textOf={sheet => rowOf(sheet, id) && resultLine(rowOf(sheet, id))}
+        style={styles.row}
+      >
+        <Text style={styles.label}>
+          {label}
+          {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
+        </Text>
+        <View style={styles.values}>
+          <ResultValue
+            id={id}
+            style={isText ? styles.words : styles.value}
+            unitStyle={styles.unit}
+          />
+          {hasAside && <Aside id={id} />}
+        </View>
+      </CopyLine>
+    </>
   );
 });
 
-/** With a `placeholder`, the card stands also while there is no result. */
-export function ResultCard({ placeholder }) {
-  const { t, message } = useTools().display;
-  const sheet = useSheet();
-  if (!sheet) {
-    return (
-      placeholder && (
-        <Card title={t('calculator.results')}>
-          <Text style={styles.waiting}>{t('calculator.waiting')}</Text>
-        </Card>
-      )
-    );
-  }
+const ShownNotice = memo(function ShownNotice({ id }) {
+  const { tone, text } = useFormValue(({ evaluation, display }) => {
+    const notice = evaluation.sheet?.notices.find(each => each.id === id);
+    return { tone: notice?.tone, text: notice && display.message(notice) };
+  });
+  return text && <Notice testID={`notice-${id}`} tone={tone} text={text} />;
+});
+
+export function Notices() {
+  const ids = useFormValue(({ evaluation }) => evaluation.sheet?.notices.map(({ id }) => id) ?? []);
+  return ids.map(id => <ShownNotice key={id} id={id} />);
+}
+
+/** Its rows stay, and go blank, while an input is half typed. */
+export function ResultCard() {
+  const { t } = useFormDisplay();
+  const ids = useFormValue(({ lastSheet }) => lastSheet?.rows.map(({ id }) => id) ?? []);
   return (
-    <>
-      <Card title={t('calculator.results')} aside={t('calculator.holdToCopy')}>
-        {sheet.rows.map(row => (
-          <ResultRow key={row.id} {...row} inReadout={sheet.headline.includes(row)} />
-        ))}
-      </Card>
-      {sheet.notices.map(notice => (
-        <Notice
-          key={notice.id}
-          testID={`notice-${notice.id}`}
-          tone={notice.tone}
-          text={message(notice)}
-        />
+    <Card title={t('calculator.results')} aside={ids.length > 0 && t('calculator.holdToCopy')}>
+      {ids.length === 0 && <Text style={styles.waiting}>{t('calculator.waiting')}</Text>}
+      {ids.map(id => (
+        <ResultRow key={id} id={id} />
       ))}
-    </>
+    </Card>
   );
 }
 
+const ruled = { paddingHorizontal: space.md, borderTopWidth: 1, borderColor: colors.divider };
+
 const styles = StyleSheet.create({
   row: {
+    ...ruled,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
-    paddingHorizontal: space.md,
     paddingVertical: space.xs,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
+  },
+  group: {
+    ...type.heading,
+    ...ruled,
+    paddingVertical: 6,
+    color: colors.text,
+    backgroundColor: colors.background,
   },
   label: { ...type.label, flex: 1 },
   waiting: { ...type.body, color: colors.textMuted, padding: space.md, paddingTop: 0 },
   symbol: { ...type.heading, color: colors.text },
-  value: { ...type.value, maxWidth: '70%', textAlign: 'right' },
-  unit: { ...type.label, fontWeight: '400' },
+  values: { maxWidth: '78%' },
+  value: { ...type.value, textAlign: 'right' },
+  words: { ...type.strong, textAlign: 'right' },
+  aside: { ...type.strong, color: colors.textMuted, textAlign: 'right' },
+  unit: unitType,
 });

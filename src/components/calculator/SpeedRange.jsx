@@ -1,6 +1,6 @@
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
-import { useSheet, useTools } from '../../hooks/calculatorContext';
+import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { clamp } from '../../utils/numbers/maths';
 import { speedRangeText } from '../../utils/machining/materials';
 
@@ -17,36 +17,49 @@ function position({ vcMin, vcMax }, vc) {
     : BAND.from + (span * (vc - vcMin)) / (vcMax - vcMin);
 }
 
+function selectSpeed({ evaluation: { sheet, outcome, values } }) {
+  return {
+    vc: sheet && (outcome.results.vc ?? values.vc),
+    outside: sheet?.cautions.some(({ id }) => id === 'outsideRange'),
+  };
+}
+
+function RealSpeed() {
+  const { t, estimate } = useFormDisplay();
+  const { vc, outside } = useFormValue(selectSpeed);
+  return (
+    <Text style={[styles.now, outside && styles.outside]}>
+      {vc ? t('calculator.rangeNow', { vc: estimate(vc, 'speed') }) : ''}
+    </Text>
+  );
+}
+
+function Marker({ material }) {
+  const { vc } = useFormValue(selectSpeed);
+  return vc ? (
+    <View testID="speed-marker" style={[styles.marker, { left: `${position(material, vc)}%` }]} />
+  ) : null;
+}
+
 /** The material's speed range, with the real surface speed marked on it once there is one. */
-export function SpeedRange({ option: { data: material } }) {
-  const { display } = useTools();
-  const sheet = useSheet();
+export function SpeedRange({ option }) {
+  const display = useFormDisplay();
+  const material = option?.data;
   if (material?.vcMin === undefined) {
     return null;
   }
-  const { t, rough } = display;
-  const { vc, outside } = sheet?.range ?? {};
   const range = speedRangeText(material, display);
   return (
     <View testID="speed-range" style={styles.range}>
       <View style={styles.texts}>
         <Text style={styles.caption}>
-          {material.tool ? `${range} · ${t(`tools.${material.tool}`)}` : range}
+          {material.tool ? `${range} · ${display.t(`tools.${material.tool}`)}` : range}
         </Text>
-        {vc !== undefined && (
-          <Text style={[styles.now, outside && styles.outside]}>
-            {t('rangeNow', { vc: rough(vc, 'speed') })}
-          </Text>
-        )}
+        <RealSpeed />
       </View>
       <View aria-hidden style={styles.track}>
         <View style={styles.band} />
-        {vc !== undefined && (
-          <View
-            testID="speed-marker"
-            style={[styles.marker, { left: `${position(material, vc)}%` }]}
-          />
-        )}
+        <Marker material={material} />
       </View>
     </View>
   );
@@ -55,8 +68,9 @@ export function SpeedRange({ option: { data: material } }) {
 const styles = StyleSheet.create({
   range: { gap: space.sm, paddingTop: 6, paddingBottom: space.xs },
   texts: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
-  caption: { ...type.caption, flexShrink: 1 },
-  now: { ...type.heading, fontSize: 12, lineHeight: 16, color: colors.text },
+  caption: { ...type.caption, flex: 1 },
+  // Its room is kept, so that a key moves nothing.
+  now: { ...type.strongCaption, minWidth: 76, textAlign: 'right' },
   outside: { color: colors.error },
   track: { height: 8, backgroundColor: colors.divider, marginHorizontal: 2 },
   band: {

@@ -1,65 +1,71 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import { colors, size, space, type } from '../../constants/theme';
-import { useSheet, useTools } from '../../hooks/calculatorContext';
+import { colors, fontSize, size, space, type } from '../../constants/theme';
+import { useFormValue } from '../../hooks/formContext';
 import { useFittedFont } from '../../hooks/useFittedFont';
 import { tableCells, tableHeadings } from '../../utils/form/sheet';
 import { tableLine } from '../../utils/form/text';
 import { CopyLine } from './CopyLine';
 
 export const ROW_HEIGHT = size.target;
-const FIT = { min: 10, max: type.strong.fontSize, padding: 2 * space.sm };
+const FIT = { min: fontSize.smallest, max: fontSize.body, padding: 2 * space.sm };
 // The first column is half as wide as the others.
 const widthInCharacters = cells =>
-  (cells.length - 0.5) * (Math.max(...cells.map(({ length }) => length)) + 0.5);
+  (cells.length - 0.5) * (Math.max(0, ...cells.map(({ length }) => length)) + 0.5);
 
-const cellsOf = (texts, style) =>
-  texts.map((text, column) => (
-    <Text key={column} style={[style, column === 0 ? styles.first : styles.other]}>
-      {/* The space keeps columns apart where a row is read as one text. */}
-      {column === 0 ? text : ` ${text}`}
-    </Text>
-  ));
+const columnStyle = column => (column === 0 ? styles.first : styles.other);
 
 export function TableHead() {
-  const { display } = useTools();
-  const table = useSheet()?.table;
+  const headings = useFormValue(({ lastSheet, display }) =>
+    lastSheet?.table ? tableHeadings(lastSheet.table, display) : [],
+  );
   return (
-    table && (
+    headings.length > 0 && (
       <View style={[styles.row, styles.head]}>
-        {cellsOf(tableHeadings(table, display), styles.heading)}
+        {headings.map((text, column) => (
+          <Text key={column} style={[styles.heading, columnStyle(column)]}>
+            {text}
+          </Text>
+        ))}
       </View>
     )
   );
 }
 
-const Line = memo(function Line({ id, index, line }) {
-  const cells = line.split('\t');
-  const { fontSize, onLayout } = useFittedFont(widthInCharacters(cells), FIT);
+const cellsOf = ({ evaluation, display }, index) => {
+  const table = evaluation.sheet?.table;
+  return table?.rows[index] ? tableCells(table, index, display) : [];
+};
+
+const Cell = memo(function Cell({ column, text, fitted }) {
   return (
-    <CopyLine
-      testID={`result-${id}-${index + 1}`}
-      label={line}
-      textOf={({ table }, display) =>
-        table.rows[index] && tableLine(tableCells(table, index, display))
-      }
-      onLayout={onLayout}
-      style={[styles.row, styles.line]}
-    >
-      {cellsOf(cells, [styles.cell, { fontSize }])}
-    </CopyLine>
+    <Text style={[styles.cell, columnStyle(column), fitted < FIT.max && { fontSize: fitted }]}>
+      {/* The space keeps columns apart where a row is read as one text. */}
+      {column === 0 ? text : ` ${text}`}
+    </Text>
   );
 });
 
-export function TableRow({ index }) {
-  const { display } = useTools();
-  const table = useSheet()?.table;
+export const TableRow = memo(function TableRow({ index }) {
+  const cells = useFormValue(state => cellsOf(state, index));
+  const id = useFormValue(({ lastSheet }) => lastSheet?.table?.id);
+  const fitted = useFittedFont(widthInCharacters(cells), FIT);
   return (
-    table?.rows[index] && (
-      <Line id={table.id} index={index} line={tableLine(tableCells(table, index, display))} />
-    )
+    <CopyLine
+      testID={cells.length > 0 ? `result-${id}-${index + 1}` : undefined}
+      label={cells.length > 0 ? undefined : String(index + 1)}
+      textOf={({ table }, display) =>
+        table?.rows[index] && tableLine(tableCells(table, index, display))
+      }
+      onLayout={fitted.onLayout}
+      style={[styles.row, styles.line]}
+    >
+      {cells.map((text, column) => (
+        <Cell key={column} {...{ column, text }} fitted={fitted.fontSize} />
+      ))}
+    </CopyLine>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {
@@ -71,10 +77,10 @@ const styles = StyleSheet.create({
     borderTopWidth: 0,
     borderColor: colors.divider,
   },
-  head: { borderTopWidth: 1, paddingVertical: space.sm },
+  head: { borderTopWidth: 1, paddingVertical: space.sm, marginTop: space.md },
   heading: type.heading,
   cell: type.strong,
-  line: { height: ROW_HEIGHT },
+  line: { height: ROW_HEIGHT, marginHorizontal: space.md },
   first: { flex: 0.5 },
   other: { flex: 1, textAlign: 'right' },
 });

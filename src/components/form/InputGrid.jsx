@@ -1,101 +1,125 @@
-import { memo, useCallback, useRef, useState } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { space, type } from '../../constants/theme';
-import { optionLabel } from '../../utils/form/readInputs';
-import { Choice } from '../ui/Choice';
-import { FieldLabel } from '../ui/FieldFrame';
+import { memo } from 'react';
+import { StyleSheet, Text, View } from 'react-native';
+import { panel, space, type } from '../../constants/theme';
+import { useFormValue, useSession } from '../../hooks/formContext';
+import { dueError } from '../../utils/form/activeField';
+import { Expander } from '../ui/Expander';
+import { Notice } from '../ui/Notice';
+import { NameField } from '../ui/TextField';
+import { ChoiceInput } from './ChoiceInput';
+import { Cell, Grid } from './Grid';
 import { NumberField } from './NumberField';
-import { Picker } from './Picker';
+import { RowList } from './RowList';
 
-function ChoiceInput({ input, label, options, option, display, actions }) {
+function NameInput({ input: { id }, testID }) {
+  const session = useSession();
+  const { text, error } = useFormValue(state => ({
+    text: state.evaluation.partsById.get(id).text,
+    error: dueError(state, id) && state.display.message(dueError(state, id)),
+  }));
   return (
-    <Choice
-      testID={`choice-${input.id}`}
-      label={label}
-      options={options.map(each => ({
-        value: each.value,
-        label: optionLabel(input, each, display),
-      }))}
-      value={option.value}
-      onChoose={value =>
-        actions.choose(
-          input,
-          options.find(each => each.value === value),
-        )
-      }
+    <NameField
+      testID={testID}
+      value={text}
+      error={error}
+      onFocus={session.closeKeypad}
+      onChangeText={typed => session.type(id, typed)}
     />
   );
 }
 
-const Cell = memo(function Cell({ register, Gauge, ...props }) {
-  const { input, label, display } = props;
-  const ref = useCallback(field => register(input.id, field), [register, input.id]);
-  // Where two will not fit with room for their digits, each takes a row.
-  const minWidth = (input.signed ? 170 : 125) * useWindowDimensions().fontScale;
-  const half = (input.kind === 'field' && !input.wide) || input.narrow;
+const CONTROLS = {
+  number: ({ input }) => <NumberField id={input.id} />,
+  choice: ChoiceInput,
+  name: NameInput,
+  list: RowList,
+};
+
+function Hint({ id }) {
+  const text = useFormValue(({ display }) => display.t(`hints.${id}`));
+  return (
+    <Cell half style={styles.hint}>
+      <Text style={styles.hintText}>{text}</Text>
+    </Cell>
+  );
+}
+
+const InputCell = memo(function InputCell({ input, nameTestID }) {
+  const Control = CONTROLS[input.kind];
   return (
     <>
-      <View style={[styles.cell, half && styles.half, half && { minWidth }]}>
-        {input.kind === 'field' && <NumberField {...props} ref={ref} />}
-        {input.kind !== 'field' && !input.implied && <FieldLabel label={label} />}
-        {input.kind === 'choice' && <ChoiceInput {...props} />}
-        {input.kind === 'picker' && <Picker {...props} />}
-        {Gauge && <Gauge option={props.option} />}
-      </View>
-      {input.hint && (
-        <View style={[styles.cell, styles.half, styles.hint, { minWidth }]}>
-          <Text style={styles.hintText}>{display.t(`hints.${input.id}`)}</Text>
-        </View>
-      )}
+      <Cell half={(input.kind === 'number' && !input.wide) || input.narrow}>
+        <Control input={input} testID={nameTestID} />
+      </Cell>
+      {input.hint && <Hint id={input.id} />}
     </>
   );
 });
 
-/** Lays out what `readInputs` gave. Each cell gets plain props, so only the one typed in renders. */
-export function InputGrid({ inputs, display, actions, gauges }) {
-  const [fields] = useState(() => new Map());
-  const register = useCallback(
-    (id, field) => {
-      fields.set(id, field);
-    },
-    [fields],
-  );
-  const order = useRef();
-  order.current = inputs.filter(({ input }) => input.kind === 'field').map(({ input }) => input.id);
-  const focusNext = useCallback(
-    id => fields.get(order.current[order.current.indexOf(id) + 1]).focus(),
-    [fields],
+function Inputs({ more = false, nameTestID }) {
+  const inputs = useFormValue(({ evaluation }) =>
+    evaluation.inputs
+      .map(({ input }) => input)
+      .filter(input => !input.hidden && !input.more === !more),
   );
   return (
-    <View style={styles.grid}>
-      {inputs.map(({ input, label, text, defaultText, error, waitFor, options, option }) => (
-        <Cell
-          key={input.id}
-          {...{
-            input,
-            label,
-            text,
-            defaultText,
-            waitFor,
-            options,
-            option,
-            display,
-            actions,
-            register,
-          }}
-          Gauge={gauges?.[input.gauge]}
-          error={error && display.message(error)}
-          onNext={input.id === order.current.at(-1) ? undefined : focusNext}
-        />
+    <Grid>
+      {inputs.map(input => (
+        <InputCell key={input.id} input={input} nameTestID={nameTestID} />
       ))}
-    </View>
+    </Grid>
+  );
+}
+
+/** It stands open while anything in it is set, so that nothing hidden can change a result. */
+function More() {
+  const session = useSession();
+  const { any, moreOpen, moreSet, t } = useFormValue(state => ({
+    any: state.evaluation.inputs.some(({ input }) => input.more),
+    moreOpen: state.moreOpen,
+    moreSet: state.moreSet,
+    t: state.display.t,
+  }));
+  return (
+    any && (
+      <>
+        <View style={styles.more}>
+          <Expander
+            testID="more"
+            title={t('calculator.more')}
+            aside={moreSet > 0 && t('calculator.moreSet', { count: moreSet })}
+            open={moreOpen}
+            onPress={moreSet > 0 ? undefined : session.toggleMore}
+          />
+        </View>
+        {moreOpen && <Inputs more />}
+      </>
+    )
+  );
+}
+
+/** While the keypad is open, the readout has this message. */
+function FormError() {
+  const text = useFormValue(
+    ({ evaluation: { formError }, activeId, display }) =>
+      activeId === undefined && formError && display.message(formError),
+  );
+  return text ? <Notice testID="error-form" tone="error" text={text} /> : null;
+}
+
+/** Every input of the open form. Each subscribes for itself, so that a key renders only its own. */
+export function InputGrid({ nameTestID }) {
+  return (
+    <>
+      <Inputs nameTestID={nameTestID} />
+      <More />
+      <FormError />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.md, marginHorizontal: -space.xs },
-  cell: { width: '100%', paddingHorizontal: space.xs },
-  half: { width: '50%', flexGrow: 1 },
+  more: panel,
   hint: { justifyContent: 'flex-end', paddingBottom: space.xs },
   hintText: type.caption,
 });

@@ -1,100 +1,196 @@
-import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { StyleSheet, Text, TextInput } from 'react-native';
-import { TYPING_PAUSE_MS } from '../../constants/limits';
-import { QUANTITIES } from '../../constants/quantities';
-import { colors, size, space, type } from '../../constants/theme';
+import { memo, useEffect, useMemo, useRef } from 'react';
+import { StyleSheet, Text, TextInput, View } from 'react-native';
+import { colors, fontSize, size, space, type } from '../../constants/theme';
+import { useFormDisplay, useFormValue, useSession } from '../../hooks/formContext';
 import { useFittedFont } from '../../hooks/useFittedFont';
-import { selectOnFocus } from '../../utils/platform/selectOnFocus';
-import { FieldBox, FieldError, FieldLabel } from '../ui/FieldFrame';
-import { Touch } from '../ui/Touch';
+import { usePane } from '../../hooks/useScrollPane';
+import { dueError } from '../../utils/form/activeField';
+import { noteTap } from '../../utils/navigation/tapShield';
+import { placeCaret, selectAll, tapProps } from '../../utils/platform/selectText';
+import { FieldBox, FieldLabel } from '../ui/FieldFrame';
+import { keepFocus, Touch } from '../ui/Touch';
+import { PartError } from './PartError';
 
-const FIT = { min: 13, max: type.input.fontSize, padding: space.md };
+const FIT = { min: fontSize.smallCode, max: fontSize.input, padding: space.md };
 
-/** Holds back an error that the next key may mend. */
-function useErrorDue(text, waitFor, typing) {
-  const [pausedOn, setPausedOn] = useState();
-  useEffect(() => {
-    if (waitFor === 'pause' && typing) {
-      const timer = setTimeout(() => setPausedOn(text), TYPING_PAUSE_MS);
-      return () => {
-        clearTimeout(timer);
-        setPausedOn(undefined);
-      };
-    }
-  }, [text, waitFor, typing]);
-  return !waitFor || !typing || pausedOn === text;
+function selectText({ evaluation, display, activeId, replacing, keyed }, id) {
+  const { text = '', fallback, optional, repeats, input } = evaluation.partsById.get(id) ?? {};
+  const active = id === activeId;
+  return {
+    text,
+    defaultText:
+      text === '' && fallback !== undefined ? display.exact(fallback, input.quantity) : undefined,
+    hint:
+      optional || repeats ? display.t(`calculator.${repeats ? 'repeats' : 'optional'}`) : undefined,
+    active,
+    replacing: active && replacing,
+    keyed: active && keyed,
+  };
 }
 
-export function NumberField(props) {
-  const { input, label, text, defaultText, error, waitFor, display, actions, onNext, ref } = props;
+/** All that a key renders of its field. It raises no keyboard, but takes a paste and a real one. */
+const FieldText = memo(function FieldText({ id, name, invalid }) {
+  const session = useSession();
   const box = useRef();
-  const [focused, setFocused] = useState(false);
-  const [typing, setTyping] = useState(false);
-  const shownError = useErrorDue(text, waitFor, typing) && error;
-  const { fontSize, onLayout } = useFittedFont(text.length || (defaultText?.length ?? 0), FIT);
-  const unit = display.unitOf(input.quantity);
-  useImperativeHandle(ref, () => ({ focus: () => box.current.focus() }), []);
+  const { text, defaultText, hint, active, replacing, keyed } = useFormValue(state =>
+    selectText(state, id),
+  );
+  const fitted = useFittedFont(text.length || (defaultText?.length ?? 0), FIT);
 
-  // After ± on an empty field, the digits must follow the minus rather than replace it.
-  const loneMinus = text === '-';
   useEffect(() => {
-    if (loneMinus && typing) {
-      box.current.focus();
+    const input = box.current;
+    if (active) {
+      input.focus();
+      return () => input.blur();
     }
-  }, [loneMinus, typing]);
+  }, [active]);
+
+  useEffect(() => {
+    if (replacing) {
+      selectAll(box.current, text.length);
+    } else if (keyed) {
+      placeCaret(box.current, text.length);
+    }
+  }, [replacing, keyed, text]);
+
+  const handlers = useMemo(
+    () => ({
+      onChangeText: typed => session.type(id, typed),
+      onFocus: () => session.current().activeId === id || session.activate(id),
+      onSubmitEditing: () => session.press('next'),
+      onKeyPress: ({ nativeEvent }) => nativeEvent.key === 'Escape' && session.closeKeypad(),
+      ...tapProps(() => {
+        noteTap();
+        session.activate(id);
+      }),
+    }),
+    [session, id],
+  );
 
   return (
-    <>
-      <FieldLabel label={label} symbol={input.symbol} />
-      <FieldBox focused={focused} invalid={Boolean(shownError)}>
-        {input.signed && (
-          <Touch
-            testID={`sign-${input.id}`}
-            label={`${display.t('calculator.flipSign')}: ${label}`}
-            onPress={() => {
-              setTyping(true);
-              actions.flipSign(input);
-            }}
-            style={styles.sign}
-          >
-            <Text style={styles.signText}>±</Text>
-          </Touch>
-        )}
-        <TextInput
-          ref={box}
-          testID={`field-${input.id}`}
-          aria-label={[label, input.symbol, unit].filter(Boolean).join(', ')}
-          aria-invalid={Boolean(shownError)}
-          value={text}
-          placeholder={
-            defaultText ?? (input.optional ? display.t('calculator.optional') : undefined)
-          }
-          placeholderTextColor={colors.textPlaceholder}
-          inputMode={QUANTITIES[input.quantity].whole ? 'numeric' : 'decimal'}
-          enterKeyHint={onNext ? 'next' : 'done'}
-          submitBehavior={onNext ? 'submit' : 'blurAndSubmit'}
-          autoComplete="off"
-          autoCorrect={false}
-          disableFullscreenUI
-          onChangeText={typed => {
-            setTyping(true);
-            actions.type(input, typed);
-          }}
-          onLayout={onLayout}
-          {...selectOnFocus(!loneMinus, () => setFocused(true))}
-          onBlur={() => {
-            setFocused(false);
-            setTyping(false);
-          }}
-          onSubmitEditing={() => onNext?.(input.id)}
-          style={[styles.input, text === '' && !defaultText ? styles.empty : { fontSize }]}
-        />
-        <Text style={styles.unit}>{unit}</Text>
-      </FieldBox>
-      {shownError ? <FieldError id={input.id} text={shownError} /> : null}
-    </>
+    <TextInput
+      {...handlers}
+      ref={box}
+      testID={`field-${id}`}
+      aria-label={name}
+      aria-invalid={invalid}
+      value={text}
+      placeholder={defaultText ?? hint}
+      placeholderTextColor={colors.textPlaceholder}
+      inputMode="none"
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      autoComplete="off"
+      autoCorrect={false}
+      disableFullscreenUI
+      onLayout={fitted.onLayout}
+      style={[
+        styles.input,
+        text === '' && !defaultText && styles.empty,
+        fitted.fontSize < FIT.max && { fontSize: fitted.fontSize },
+      ]}
+    />
+  );
+});
+
+/** Inside the box, where it moves nothing. */
+function Reading({ id }) {
+  const reading = useFormValue(({ evaluation }) => evaluation.partsById.get(id)?.reading);
+  return (
+    reading && (
+      <Text
+        testID={`reading-${id}`}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.1}
+        style={styles.reading}
+      >
+        {`= ${reading}`}
+      </Text>
+    )
   );
 }
+
+/** The whole box takes a glove's tap. A screen reader has the unit in the field's name. */
+function Unit({ id, unit }) {
+  const session = useSession();
+  function activate() {
+    noteTap();
+    session.activate(id);
+  }
+  return (
+    <View
+      aria-hidden
+      onStartShouldSetResponder={() => true}
+      onResponderRelease={activate}
+      style={styles.end}
+    >
+      <Text style={styles.unit}>{unit}</Text>
+    </View>
+  );
+}
+
+/** Most Z values start with a minus, so this opens the field and keys one. */
+function SignButton({ id, label, unit }) {
+  const session = useSession();
+  const { t } = useFormDisplay();
+  function flip() {
+    if (session.current().activeId !== id) {
+      session.activate(id);
+    }
+    session.press('sign');
+  }
+  return (
+    <Touch
+      testID={`sign-${id}`}
+      label={`${t('keys.sign')}: ${label}, ± ${unit}`}
+      tabIndex={-1}
+      onMouseDown={keepFocus}
+      onPress={flip}
+      style={styles.sign}
+    >
+      <Text maxFontSizeMultiplier={1.1} style={styles.signText}>
+        ±
+      </Text>
+      <Text maxFontSizeMultiplier={1.1} style={styles.signUnit}>
+        {unit}
+      </Text>
+    </Touch>
+  );
+}
+
+function selectFrame(state, id) {
+  const { label, input, row } = state.evaluation.partsById.get(id) ?? {};
+  const unit = input && state.display.unitOf(input.quantity);
+  return {
+    label,
+    symbol: input?.symbol,
+    signed: input?.signed,
+    unit,
+    name: [row?.label, label, input?.symbol, unit].filter(Boolean).join(', '),
+    active: id === state.activeId,
+    invalid: Boolean(dueError(state, id)),
+  };
+}
+
+export const NumberField = memo(function NumberField({ id }) {
+  const pane = usePane();
+  const frame = useRef();
+  const { label, symbol, signed, unit, name, active, invalid } = useFormValue(state =>
+    selectFrame(state, id),
+  );
+  useEffect(() => (active ? pane.keepInView(frame) : undefined), [active, pane]);
+  return (
+    <View ref={frame} collapsable={false}>
+      <FieldLabel label={label} symbol={symbol} />
+      <FieldBox focused={active} invalid={invalid}>
+        <FieldText id={id} name={name} invalid={invalid} />
+        {signed ? <SignButton {...{ id, label, unit }} /> : <Unit id={id} unit={unit} />}
+        <Reading id={id} />
+      </FieldBox>
+      <PartError id={id} />
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   input: {
@@ -107,14 +203,30 @@ const styles = StyleSheet.create({
     paddingVertical: 0,
   },
   empty: { ...type.label, fontWeight: '400', lineHeight: undefined },
-  unit: { ...type.label, paddingLeft: space.xs, paddingRight: space.sm },
+  end: {
+    alignSelf: 'stretch',
+    justifyContent: 'center',
+    paddingLeft: space.xs,
+    paddingRight: space.sm,
+  },
+  unit: type.label,
   sign: {
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: colors.inset,
-    borderTopLeftRadius: size.radius - 1,
-    borderBottomLeftRadius: size.radius - 1,
+    backgroundColor: colors.background,
+    borderTopRightRadius: size.radius - 1,
+    borderBottomRightRadius: size.radius - 1,
   },
-  signText: { ...type.value, color: colors.accent },
+  signText: { ...type.title, color: colors.accent },
+  signUnit: type.caption,
+  reading: {
+    ...type.strongCaption,
+    position: 'absolute',
+    left: space.md,
+    right: space.xs,
+    bottom: 1,
+    color: colors.accent,
+    pointerEvents: 'none',
+  },
 });

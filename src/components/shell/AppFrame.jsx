@@ -1,7 +1,11 @@
+import { useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { colors } from '../../constants/theme';
+import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, size } from '../../constants/theme';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
+import { KeypadPresenceContext } from '../../hooks/useKeypadPresence';
+import { useShieldOnChange } from '../../hooks/useShieldOnChange';
+import { TapShield } from '../ui/TapShield';
 import { useLayout } from '../../hooks/useLayout';
 import { useLanguage } from '../../hooks/useText';
 import { activeTab, routesForTab } from '../../utils/navigation/tabs';
@@ -11,8 +15,13 @@ import { Toast } from './Toast';
 
 /** What stands around every screen, and keeps it clear of the system's bars and the keyboard. */
 export function AppFrame({ state, navigation, children }) {
-  const { sideways } = useLayout();
+  const { sideways, height } = useLayout();
+  const { top, bottom } = useSafeAreaInsets();
   const keyboardOpen = useKeyboardOpen();
+  const [keypads, countKeypads] = useState(0);
+  const tabsFit =
+    !keyboardOpen && (keypads === 0 || height - top - bottom >= size.tabsWithKeypadFrom);
+  useShieldOnChange(state.routes.at(-1).key);
   const selectTab = tab => {
     const routes = routesForTab(state.routes, tab);
     navigation.reset({ index: routes.length - 1, routes });
@@ -24,16 +33,17 @@ export function AppFrame({ state, navigation, children }) {
         <View lang={useLanguage()} style={[styles.fill, sideways && styles.sideways]}>
           <View role="main" style={styles.fill}>
             <StorageBanner />
-            {children}
+            <KeypadPresenceContext value={countKeypads}>{children}</KeypadPresenceContext>
             <Toast />
           </View>
-          {!keyboardOpen && (
+          {tabsFit && (
             <View role="navigation" style={sideways && styles.sideways}>
               <TabRow active={activeTab(state.routes)} upright={sideways} onSelect={selectTab} />
             </View>
           )}
         </View>
       </SafeAreaView>
+      <TapShield />
     </KeyboardAvoidingView>
   );
 }

@@ -7,11 +7,11 @@ import { useT } from '../../hooks/useText';
 import { IconButton } from '../ui/Button';
 import { ChevronLeft } from '../ui/icons';
 
-export function Header({ title, back, children }) {
+export function Header({ title, subtitle, back, children }) {
   const t = useT();
   const navigation = useNavigation();
   const { sideways } = useLayout();
-  // A phone on its side has room for the keyboard, the readout and one row of fields.
+  // A phone on its side has room for the system's keyboard and little else.
   if (useKeyboardOpen() && sideways) {
     return null;
   }
@@ -25,9 +25,16 @@ export function Header({ title, back, children }) {
           onPress={() => navigation.goBack()}
         />
       )}
-      <Text role="heading" aria-level={1} style={[styles.title, !back && styles.alone]}>
-        {title}
-      </Text>
+      <View style={[styles.titles, !back && styles.alone]}>
+        <Text role="heading" aria-level={1} style={subtitle ? styles.smallTitle : styles.title}>
+          {title}
+        </Text>
+        {subtitle && (
+          <Text testID="job-name" numberOfLines={1} style={styles.subtitle}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
       {children}
     </View>
   );
@@ -35,15 +42,18 @@ export function Header({ title, back, children }) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: size.field + space.xs,
+    minHeight: size.field,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: space.md,
-    paddingVertical: space.xs,
+    paddingVertical: 3,
     backgroundColor: colors.surface,
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  title: { ...type.title, flex: 1, paddingRight: space.xs },
+  titles: { flex: 1, paddingRight: space.xs },
+  title: type.title,
+  smallTitle: type.heading,
+  subtitle: type.strong,
   alone: { paddingLeft: space.lg },
 });

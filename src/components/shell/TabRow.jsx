@@ -49,5 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs,
   },
   selected: { backgroundColor: colors.accentSurface },
-  text: { ...type.heading, fontSize: 12, lineHeight: 16 },
+  text: type.strongCaption,
 });

@@ -27,7 +27,7 @@ export function Toast() {
     <View role="status" style={styles.place}>
       {toast && (
         <View style={[styles.toast, toast.failed && styles.failed]}>
-          <Icon aria-hidden size={20} color={colors.surface} />
+          <Icon aria-hidden size={20} color={colors.onAccent} />
           <Text testID="toast" style={styles.text}>
             {text}
           </Text>
@@ -38,12 +38,12 @@ export function Toast() {
 }
 
 const styles = StyleSheet.create({
-  // Clear of a calculator's readout, so that Copy all stays in view.
+  // Below the header, clear of the readout and the keypad.
   place: {
     position: 'absolute',
     left: space.lg,
     right: space.lg,
-    bottom: 116,
+    top: size.field + space.sm,
     alignItems: 'center',
     pointerEvents: 'none',
   },
@@ -58,5 +58,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.readoutControl,
   },
   failed: { backgroundColor: colors.error },
-  text: { ...type.strong, color: colors.surface, flexShrink: 1 },
+  text: { ...type.strong, color: colors.onAccent, flexShrink: 1 },
 });

@@ -5,13 +5,14 @@ import { Touch } from './Touch';
 
 const TONES = {
   plain: { fill: colors.surface, edge: colors.border, ink: colors.text },
-  primary: { fill: colors.accent, ink: colors.surface },
-  danger: { fill: colors.error, ink: colors.surface },
-  signal: { fill: colors.copyAction, ink: colors.text },
+  primary: { fill: colors.accent, ink: colors.onAccent },
+  danger: { fill: colors.error, ink: colors.onAccent },
+  copy: { fill: colors.copyAction, ink: colors.text },
+  onReadout: { fill: colors.readoutControl, edge: colors.border, ink: colors.onReadout },
 };
 
 // Apart, so that a keystroke which turns a button on or off does not draw its icon again.
-const Face = memo(function Face({ title, icon: Icon, iconFill = 'none', ink }) {
+const IconAndTitle = memo(function IconAndTitle({ title, icon: Icon, iconFill = 'none', ink }) {
   return (
     <>
       {Icon && <Icon aria-hidden size={20} color={ink} fill={iconFill} />}
@@ -25,7 +26,7 @@ export function Button({ title, label = title, icon, iconFill, tone = 'plain', s
   const colouring = props.disabled ? styles.off : { backgroundColor: fill, borderColor: edge };
   return (
     <Touch {...props} label={label} style={[styles.button, colouring, style]}>
-      <Face {...{ title, icon, iconFill, ink }} />
+      <IconAndTitle {...{ title, icon, iconFill }} ink={props.disabled ? colors.text : ink} />
     </Touch>
   );
 }

@@ -5,11 +5,13 @@ import { Touch } from './Touch';
 const MOST_IN_A_ROW = 4;
 
 /** A few `options`, each `{value, label}`, side by side. Each one's test id is `<testID>-<value>`. */
-export function Choice({ label, options, value, onChoose, testID, compact }) {
+export function Choice({ label, options, value, onChoose, testID, compact, tall }) {
   const width = compact
     ? styles.compact
     : options.length > MOST_IN_A_ROW
-      ? styles.third
+      ? options.length % 3 === 0
+        ? styles.third
+        : styles.quarter
       : styles.share;
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -23,7 +25,12 @@ export function Choice({ label, options, value, onChoose, testID, compact }) {
             aria-checked={checked}
             label={option.label}
             onPress={() => checked || onChoose(option.value)}
-            style={[styles.option, width, checked && (compact ? styles.filled : styles.checked)]}
+            style={[
+              styles.option,
+              width,
+              tall && styles.tall,
+              checked && (compact ? styles.filled : styles.checked),
+            ]}
           >
             <Text
               style={[styles.text, checked && (compact ? styles.filledText : styles.checkedText)]}
@@ -55,16 +62,17 @@ const styles = StyleSheet.create({
   compact: { paddingHorizontal: 6 },
   share: { flex: 1 },
   third: { width: '33.33%' },
+  quarter: { width: '25%' },
+  // As high as a field beside it.
+  tall: { minHeight: size.field + 2 },
   checked: { backgroundColor: colors.surface, borderColor: colors.accent },
   filled: { backgroundColor: colors.accent },
   text: {
-    ...type.strong,
-    fontSize: 15,
-    lineHeight: 20,
+    ...type.option,
     color: colors.textMuted,
     textAlign: 'center',
     maxWidth: '100%',
   },
   checkedText: { color: colors.accent },
-  filledText: { color: colors.surface },
+  filledText: { color: colors.onAccent },
 });

@@ -5,20 +5,29 @@ import { Button } from './Button';
 import { Overlay } from './Overlay';
 
 /** `confirm` holds the main button's props, and `children` are fields. */
-export function Dialog({ title, message, confirm, onClose, children }) {
+export function DialogBody({ title, message, confirm, onClose, children }) {
   const t = useT();
   return (
-    <Overlay label={title} onClose={onClose} typedIn={Boolean(children)}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
-        <Text role="heading" style={styles.title}>
-          {title}
-        </Text>
-        {message && <Text style={styles.message}>{message}</Text>}
-        {children}
-        <View style={styles.buttons}>
-          <Button testID="cancel" title={t('cancel')} onPress={onClose} style={styles.button} />
-          <Button tone="primary" {...confirm} style={styles.button} />
-        </View>
+    <View style={styles.body}>
+      <Text role="heading" style={styles.title}>
+        {title}
+      </Text>
+      {message && <Text style={styles.message}>{message}</Text>}
+      {children}
+      <View style={styles.buttons}>
+        <Button testID="cancel" title={t('cancel')} onPress={onClose} style={styles.button} />
+        {confirm && <Button tone="primary" {...confirm} style={styles.button} />}
+      </View>
+    </View>
+  );
+}
+
+export function Dialog(props) {
+  const { title, confirm, children, onClose } = props;
+  return (
+    <Overlay label={title} onClose={onClose} typedIn={Boolean(children && confirm)}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <DialogBody {...props} />
       </ScrollView>
     </Overlay>
   );

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, fieldBox, size, space, type } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 
 export const FieldLabel = memo(function FieldLabel({ label, symbol }) {
   return (
@@ -20,9 +21,10 @@ export function FieldBox({ focused, invalid, children }) {
   );
 }
 
-export function FieldError({ id, text }) {
+export function FieldError({ id, text, style }) {
+  useAnnouncement(text);
   return (
-    <Text testID={`error-${id}`} role="alert" aria-live="polite" style={styles.error}>
+    <Text testID={`error-${id}`} role="alert" style={[styles.error, style]}>
       {text}
     </Text>
   );
@@ -37,7 +39,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     inset: -1,
     pointerEvents: 'none',
-    borderWidth: 2,
+    borderWidth: 3,
     borderRadius: size.radius,
     borderColor: colors.accent,
   },

@@ -1,35 +1,43 @@
 import { useState } from 'react';
-import { useT } from '../../hooks/useText';
+import { useDisplay } from '../../hooks/useText';
+import { orError } from '../../utils/text/messages';
+import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { NameField } from './TextField';
 
-/** `onSubmit(name)` may give back an error message, which keeps the dialog open. */
-export function NameDialog({ title, initialName, onSubmit, onClose }) {
-  const t = useT();
+/**
+ * `onSubmit(name)` may throw an InputError, which keeps the dialog open. So may that of the `other`
+ * action, which has a `title` too.
+ */
+export function NameDialog({ title, initialName, action, onSubmit, other, onClose }) {
+  const { t, message } = useDisplay();
   const [name, setName] = useState(initialName);
   const [error, setError] = useState();
-  const submit = () => {
-    const refusal = onSubmit(name);
+  const submitTo = handle => () => {
+    const refusal = orError(() => handle(name))?.error;
     return refusal ? setError(refusal) : onClose();
   };
   return (
     <Dialog
       title={title}
       onClose={onClose}
-      confirm={{ testID: 'save-confirm', title: t('save'), onPress: submit }}
+      confirm={{ testID: 'save-confirm', title: action ?? t('save'), onPress: submitTo(onSubmit) }}
     >
       <NameField
         testID="save-name"
         autoFocus
         value={name}
-        error={error}
+        error={error && message(error)}
         submitBehavior="submit"
-        onSubmitEditing={submit}
+        onSubmitEditing={submitTo(onSubmit)}
         onChangeText={text => {
           setName(text);
           setError(undefined);
         }}
       />
+      {other && (
+        <Button testID={other.testID} title={other.title} onPress={submitTo(other.onSubmit)} />
+      )}
     </Dialog>
   );
 }

@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Info, Warning } from './icons';
 
 const TONES = {
@@ -11,6 +12,7 @@ const TONES = {
 
 export const Notice = memo(function Notice({ tone, text, testID, children }) {
   const { Icon, color, backgroundColor } = TONES[tone];
+  useAnnouncement(tone === 'error' && text);
   return (
     <View
       role={tone === 'error' ? 'alert' : undefined}

@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useT } from '../../hooks/useText';
-import { selectOnFocus } from '../../utils/platform/selectOnFocus';
+import { selectAll } from '../../utils/platform/selectText';
 import { IconButton } from './Button';
 import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
 import { Search, X } from './icons';
 
-function TextBox({ before, after, invalid, selects = false, ...props }) {
+function TextBox({ before, after, invalid, selects, onFocus, ...props }) {
+  const box = useRef();
   const [focused, setFocused] = useState(false);
   return (
     <FieldBox focused={focused} invalid={invalid}>
@@ -18,7 +19,15 @@ function TextBox({ before, after, invalid, selects = false, ...props }) {
         autoCorrect={false}
         disableFullscreenUI
         placeholderTextColor={colors.textPlaceholder}
-        {...selectOnFocus(selects, () => setFocused(true))}
+        ref={box}
+        onFocus={({ target }) => {
+          setFocused(true);
+          onFocus?.();
+          if (selects) {
+            // With autoFocus, a browser calls this before the ref is set.
+            selectAll(box.current ?? target, props.value.length);
+          }
+        }}
         onBlur={() => setFocused(false)}
         style={styles.input}
       />
@@ -32,8 +41,13 @@ export function NameField({ error, ...props }) {
   return (
     <View>
       <FieldLabel label={t('labels.name')} />
-      <TextBox {...props} aria-label={t('labels.name')} invalid={Boolean(error)} selects />
-      {error && <FieldError id="name" text={t(error.key, error.params)} />}
+      <TextBox
+        {...props}
+        aria-label={t('labels.name')}
+        invalid={Boolean(error)}
+        selects={props.autoFocus}
+      />
+      {error && <FieldError id="name" text={error} />}
     </View>
   );
 }

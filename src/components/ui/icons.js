@@ -1,4 +1,5 @@
 // Each by its own path: Metro would bundle every icon for the root import.
+export { default as Backspace } from 'lucide-react-native/icons/delete';
 export { default as Bookmark } from 'lucide-react-native/icons/bookmark';
 export { default as Calculator } from 'lucide-react-native/icons/calculator';
 export { default as Check } from 'lucide-react-native/icons/check';
@@ -9,6 +10,7 @@ export { default as ChevronUp } from 'lucide-react-native/icons/chevron-up';
 export { default as Clock } from 'lucide-react-native/icons/rotate-ccw-clock';
 export { default as Copy } from 'lucide-react-native/icons/copy';
 export { default as Info } from 'lucide-react-native/icons/info';
+export { default as InsertAbove } from 'lucide-react-native/icons/between-horizontal-start';
 export { default as More } from 'lucide-react-native/icons/ellipsis-vertical';
 export { default as Pencil } from 'lucide-react-native/icons/pencil';
 export { default as Plus } from 'lucide-react-native/icons/plus';

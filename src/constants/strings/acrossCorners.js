@@ -10,7 +10,7 @@ export default {
       narrowSide: 'Across flats, narrow way',
       acrossCorners: 'Across corners',
       longestDiagonal: 'Across corners, longest',
-      circumscribed: 'Circumscribed dia.',
+      circumscribed: 'Bar size (circumscribed Ø)',
     },
     options: { shape: { hexagon: 'Hexagon', rectangle: 'Rectangle', polygon: 'Polygon' } },
     how: `For a regular polygon with n sides, circumscribed diameter = S ÷ cos(180° ÷ n). For a hexagon that is 1.1547 × S. It is the smallest bar that the shape can be cut from.
@@ -28,7 +28,7 @@ For a rectangle, across corners = √(W² + H²).`,
       narrowSide: '对边（短边）',
       acrossCorners: '对角尺寸',
       longestDiagonal: '对角（最长对角线）',
-      circumscribed: '外接圆直径',
+      circumscribed: '棒料直径（外接圆）',
     },
     options: { shape: { hexagon: '六角', rectangle: '矩形', polygon: '正多边形' } },
     how: `正 n 边形的外接圆直径 = S ÷ cos(180° ÷ n)，六角为 1.1547 × S。它就是加工该形状所需的最小棒料直径。

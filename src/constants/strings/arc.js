@@ -1,58 +1,102 @@
 export default {
   en: {
     name: 'Arc',
-    hint: 'Fillet tangent points, G02/G03',
-    keywords: 'radius corner shoulder g2 g3 blend',
+    hint: 'Fillets and rounds, G02/G03',
+    keywords: 'radius corner shoulder g2 g3 blend tangent',
     labels: {
-      feature: 'Shoulder',
+      feature: 'Side',
+      corner: 'Corner',
       travel: 'Tool travel',
-      diameter: 'Cylinder dia.',
+      diameters: {
+        od: 'Cylinder dia.',
+        bore: 'Bore dia.',
+      },
       shoulderDiameter: 'Shoulder dia.',
       faceZ: 'Face position',
-      radius: 'Fillet radius',
+      radius: 'Radius',
+      cylinderAngle: 'Cylinder’s slope',
+      faceAngle: 'Face’s slope',
     },
     options: {
-      feature: { od: 'OD shoulder', bore: 'Bore shoulder' },
-      travel: { toChuck: 'Toward chuck', fromChuck: 'Away from chuck' },
+      feature: {
+        od: 'Outside',
+        bore: 'Bore',
+      },
+      corner: {
+        fillet: 'Fillet',
+        round: 'Round',
+      },
+      travel: {
+        toChuck: 'Toward chuck',
+        fromChuck: 'Away from chuck',
+      },
     },
-    programs: { arc: 'Arc block' },
+    programs: {
+      arc: 'Arc moves',
+    },
     programConventions:
-      'G02 and G03 are as seen with the tool behind the axis. Points are part geometry, with no nose-radius compensation.',
+      'The results are the part’s own points. With a nose radius, the moves are the tool tip’s: run them under G40.',
     errors: {
       noShoulder: {
         od: 'An OD shoulder must end above the cylinder’s diameter.',
         bore: 'A bore shoulder must end below the bore’s diameter.',
       },
       tallerThanShoulder: 'The radius is taller than the shoulder. The most is {{max}}.',
+      pastTheAxis: 'This radius would reach past the axis. The most is {{max}}.',
+      faceNotSteeper: 'The face must be steeper than the cylinder. Both angles are from the axis.',
     },
-    how: `The fillet is concave, and touches the cylinder and the face one radius from their corner. X is a diameter, so one radius is 2R in X.
-On the cylinder: X = d, Z = face + R. On the face: X = d + 2R for an OD or d − 2R for a bore, Z = face. The centre has the second point’s X and the first point’s Z.
-Toward the chuck, an OD fillet is G02 and a bore fillet is G03. The other way swaps them.`,
+    how: `d and Z are the sharp corner, as a drawing gives it. A fillet is concave and a round convex. Each touches its two lines R × tan((β − α) ÷ 2) from that corner: one radius, at a square corner. X is a diameter.
+Toward the chuck, an outside fillet is G02 and an outside round G03. A bore swaps them, and so does the other direction.
+With a nose radius r, the moves are those of the imaginary tip: tip 3 outside, and 2 in a bore. A fillet is then cut at R − r, and a round at R + r.`,
   },
   zh: {
     name: '圆弧',
-    hint: '台阶圆角切点、G02/G03',
+    hint: '圆角切点、G02/G03',
     keywords: '倒圆 R角 半径 轴肩 过渡 圆心',
     labels: {
-      feature: '台阶类型',
+      feature: '位置',
+      corner: '圆角类型',
       travel: '走刀方向',
-      diameter: '圆柱直径',
-      shoulderDiameter: '台阶面止于',
+      diameters: {
+        od: '外圆直径',
+        bore: '孔径',
+      },
+      shoulderDiameter: '台阶直径',
       faceZ: '台阶面位置',
       radius: '圆角半径',
+      cylinderAngle: '柱面与轴线夹角',
+      faceAngle: '端面与轴线夹角',
     },
     options: {
-      feature: { od: '外圆台阶', bore: '内孔台阶' },
-      travel: { toChuck: '朝向卡盘', fromChuck: '离开卡盘' },
+      feature: {
+        od: '外圆',
+        bore: '内孔',
+      },
+      corner: {
+        fillet: '凹圆角',
+        round: '凸圆角',
+      },
+      travel: {
+        toChuck: '朝向卡盘',
+        fromChuck: '离开卡盘',
+      },
     },
-    programs: { arc: '圆弧程序段' },
-    programConventions: 'G02、G03 按刀具位于轴线后方判定。坐标为工件轮廓，未计刀尖圆弧半径补偿。',
+    programs: {
+      arc: '圆弧程序段',
+    },
+    programConventions:
+      '结果为工件轮廓上的点。填写刀尖圆弧半径后，程序段为假想刀尖轨迹，须在 G40 下运行。',
     errors: {
-      noShoulder: { od: '外圆台阶的直径必须大于圆柱直径。', bore: '内孔台阶的直径必须小于孔径。' },
+      noShoulder: {
+        od: '外圆台阶的直径必须大于外圆直径。',
+        bore: '内孔台阶的直径必须小于孔径。',
+      },
       tallerThanShoulder: '半径超过台阶高度，最大为 {{max}}。',
+      pastTheAxis: '圆角将越过轴线，最大为 {{max}}。',
+      faceNotSteeper: '端面必须比柱面更陡。两个角度都从轴线量起。',
     },
-    how: `圆角为凹圆弧，两个切点距圆柱面与台阶面的交点各一个半径。X 为直径值，所以一个半径在 X 上是 2R。
-圆柱面上的切点：X = d，Z = 台阶面 + R。台阶面上的切点：外圆 X = d + 2R，内孔 X = d − 2R，Z = 台阶面。圆心取后者的 X 和前者的 Z。
-朝向卡盘走刀时，外圆圆角用 G02，内孔圆角用 G03；反向走刀则互换。`,
+    how: `d 和 Z 是图纸上的尖角点。凹圆角、凸圆角的两个切点距尖角各 R × tan((β − α) ÷ 2)，直角时就是一个半径。X 为直径值。
+朝向卡盘走刀时，外圆凹圆角用 G02，凸圆角用 G03；内孔互换，反向走刀也互换。
+填写刀尖圆弧半径 r 后，程序段为假想刀尖的轨迹：外圆为 3 号刀尖，内孔为 2 号。凹圆角按 R − r、凸圆角按 R + r 编程。`,
   },
 };

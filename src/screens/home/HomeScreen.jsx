@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { ScrollView, StyleSheet, Text, View } from 'react-native';
+import { useCallback, useState } from 'react';
+import { Keyboard, ScrollView, StyleSheet, Text, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Header } from '../../components/shell/Header';
 import { Search } from '../../components/ui/icons';
@@ -11,13 +11,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
 import { useT } from '../../hooks/useText';
 import { CALCULATORS, findCalculator } from '../../utils/calculators';
-import { createSearch } from '../../utils/text/search';
-
-const search = createSearch(CALCULATORS, ({ strings }) =>
-  Object.values(strings)
-    .map(({ name, hint, keywords }) => `${name} ${hint} ${keywords}`)
-    .join(' '),
-);
+import { searchCalculators } from './searchCalculators';
 
 function Pinned({ onOpen }) {
   const t = useT();
@@ -47,10 +41,19 @@ function Pinned({ onOpen }) {
 
 export function HomeScreen() {
   const t = useT();
-  const open = useOpenCalculator();
+  const openCalculator = useOpenCalculator();
   const { wide } = useLayout();
   const [query, setQuery] = useState('');
-  const found = search(query);
+  // The query has done its job, and would hide the pinned row on the way back.
+  const open = useCallback(
+    id => {
+      Keyboard.dismiss();
+      setQuery('');
+      openCalculator(id);
+    },
+    [openCalculator],
+  );
+  const found = searchCalculators(query);
   return (
     <>
       <Header title={t('appName')} />

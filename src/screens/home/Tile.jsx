@@ -30,7 +30,7 @@ export const Tile = memo(function Tile({ calculator: { id, glyph }, lead, onOpen
       onPress={() => onOpen(id)}
       style={[styles.tile, lead && styles.lead]}
     >
-      <Glyph path={glyph} side={lead ? 52 : 36} color={lead ? colors.surface : colors.accent} />
+      <Glyph path={glyph} side={lead ? 52 : 36} color={lead ? colors.onAccent : colors.accent} />
       <View style={lead && styles.leadTexts}>
         <Text style={lead ? styles.leadName : styles.name}>{t('name')}</Text>
         <Text style={lead ? styles.leadHint : styles.hint}>{t('hint')}</Text>
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     borderColor: colors.accent,
   },
   leadTexts: { flex: 1, gap: 2 },
-  leadName: { ...type.title, color: colors.surface },
+  leadName: { ...type.title, color: colors.onAccent },
   leadHint: { ...type.label, color: colors.accentSurface },
   pinned: {
     ...panel,

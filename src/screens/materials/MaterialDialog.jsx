@@ -1,54 +1,48 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
+import { FormProvider } from '../../components/form/FormProvider';
+import { FormScroll } from '../../components/form/FormScroll';
+import { InputGrid } from '../../components/form/InputGrid';
+import { Keypad } from '../../components/form/Keypad';
+import { DialogBody } from '../../components/ui/Dialog';
+import { Overlay } from '../../components/ui/Overlay';
+import { useOpenForm } from '../../hooks/useOpenForm';
 import { useStoreChange } from '../../hooks/useStoreChange';
-import { useDisplay } from '../../hooks/useText';
-import { typedEntry } from '../../utils/form/entries';
-import { materialFields, readMaterialForm } from '../../utils/calculators/materialForm';
+import { useT } from '../../hooks/useText';
+import { formOfMaterial, materialForm } from '../../utils/settings/materialForm';
 import { newId } from '../../utils/store/records';
 import { materials } from '../../utils/store/userData';
-import { Dialog } from '../../components/ui/Dialog';
-import { InputGrid } from '../../components/form/InputGrid';
-import { NameField } from '../../components/ui/TextField';
 
 /** Edits a custom material, or adds one if `material` has no id. */
 export function MaterialDialog({ material, onClose }) {
-  const display = useDisplay();
+  const t = useT();
   const change = useStoreChange();
-  const [name, setName] = useState(material.name ?? '');
-  const [fields, setFields] = useState(() => materialFields(material, display));
-  const [submitted, setSubmitted] = useState(false);
-  const actions = useMemo(
-    () => ({
-      type: (input, text) =>
-        setFields(old => ({ ...old, [input.id]: typedEntry(input, text, display) })),
-    }),
-    [display],
+  const [id] = useState(() => material.id ?? newId());
+  const { session } = useOpenForm(materialForm(id), ({ settings }) =>
+    formOfMaterial(material, settings.unit),
   );
-  const form = readMaterialForm({ name, fields, submitted }, display);
 
   function submit() {
-    setSubmitted(true);
-    if (form.material) {
-      change(
-        materials.actions.put({ ...material, id: material.id ?? newId(), ...form.material }),
-        'saved',
-      );
+    const values = session.submit();
+    if (values) {
+      change(materials.actions.put({ ...material, ...values, id }), 'saved');
       onClose();
     }
   }
 
+  const title = t(material.id ? 'materials.edit' : 'materials.add');
   return (
-    <Dialog
-      title={display.t(material.id ? 'materials.edit' : 'materials.add')}
-      onClose={onClose}
-      confirm={{ testID: 'material-save', title: display.t('save'), onPress: submit }}
-    >
-      <NameField
-        testID="material-name"
-        value={name}
-        onChangeText={setName}
-        error={form.nameProblem}
-      />
-      <InputGrid inputs={form.inputs} display={display} actions={actions} />
-    </Dialog>
+    <FormProvider session={session}>
+      <Overlay label={title} onClose={onClose} typedIn keypad={<Keypad />}>
+        <FormScroll>
+          <DialogBody
+            title={title}
+            onClose={onClose}
+            confirm={{ testID: 'material-save', title: t('save'), onPress: submit }}
+          >
+            <InputGrid nameTestID="material-name" />
+          </DialogBody>
+        </FormScroll>
+      </Overlay>
+    </FormProvider>
   );
 }

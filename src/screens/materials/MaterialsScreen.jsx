@@ -12,7 +12,12 @@ import { useStoreChange } from '../../hooks/useStoreChange';
 import { useDisplay } from '../../hooks/useText';
 import { summary } from '../../utils/form/text';
 import { materials } from '../../utils/store/userData';
-import { BUILT_IN_MATERIALS, densityText, speedRangeText } from '../../utils/machining/materials';
+import {
+  BUILT_IN_MATERIALS,
+  densityText,
+  speedRangeText,
+  withoutDeleted,
+} from '../../utils/machining/materials';
 
 const BUILT_IN = ['metal', 'plastic'].map(key => ({
   key,
@@ -23,7 +28,7 @@ export function MaterialsScreen() {
   const display = useDisplay();
   const { t, language } = display;
   const change = useStoreChange();
-  const custom = useSelector(state => state.materials);
+  const custom = withoutDeleted(useSelector(state => state.materials));
   const [editing, setEditing] = useState();
   const [deleting, setDeleting] = useState();
 
@@ -83,7 +88,9 @@ export function MaterialsScreen() {
           title={t('materials.deleteTitle')}
           message={t('materials.deleteMessage', { name: deleting.name })}
           action={t('delete')}
-          onConfirm={() => change(materials.actions.removed(deleting.id), 'deleted')}
+          onConfirm={() =>
+            change(materials.actions.changed({ id: deleting.id, deleted: true }), 'deleted')
+          }
           onClose={() => setDeleting(undefined)}
         />
       )}

@@ -1,54 +1,63 @@
 import { memo, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Swipeable } from 'react-native-gesture-handler';
-import { useCalculationSummary } from '../../hooks/useCalculationSummary';
-import { useT } from '../../hooks/useText';
 import { Button, IconButton } from '../../components/ui/Button';
 import { More, Pencil, Trash } from '../../components/ui/icons';
 import { ListRow } from '../../components/ui/ListRow';
+import { useCalculationSummary } from '../../hooks/useCalculationSummary';
+import { useT } from '../../hooks/useText';
 
-/** A swipe or the row's button shows Rename and Delete, which call `onAsk(question, row)`. */
-export const SavedRow = memo(function SavedRow({ row, onOpen, onAsk }) {
+/** Rename and Delete, which call `onAsk(question)`. */
+export function RowActions({ onAsk, style }) {
+  const t = useT();
+  return (
+    <>
+      <Button
+        testID="saved-rename"
+        icon={Pencil}
+        tone="primary"
+        title={t('saved.rename')}
+        onPress={() => onAsk('rename')}
+        style={style}
+      />
+      <Button
+        testID="saved-delete"
+        icon={Trash}
+        tone="danger"
+        title={t('delete')}
+        onPress={() => onAsk('delete')}
+        style={style}
+      />
+    </>
+  );
+}
+
+/** A swipe shows its actions, and its button asks for them in a menu. `swipedRef` holds the open row. */
+export const SavedRow = memo(function SavedRow({ row, swipedRef, onOpen, onAsk }) {
   const t = useT();
   const { given, result } = useCalculationSummary(row);
   const swipe = useRef();
   const [revealed, setRevealed] = useState(false);
-  const ask = question => () => {
-    swipe.current.close();
+  function ask(question) {
+    swipedRef.current?.close();
     onAsk(question, row);
-  };
-  const reveal = () => {
+  }
+  function onSwipe() {
+    if (swipedRef.current !== swipe.current) {
+      swipedRef.current?.close();
+    }
+    swipedRef.current = swipe.current;
     setRevealed(true);
-    swipe.current.openRight();
-  };
+  }
   return (
     <Swipeable
       ref={swipe}
       overshootRight={false}
-      onSwipeableOpenStartDrag={() => setRevealed(true)}
+      onSwipeableOpenStartDrag={onSwipe}
       onSwipeableClose={() => setRevealed(false)}
       renderRightActions={() => (
         <View style={styles.actions}>
-          {revealed && (
-            <>
-              <Button
-                testID="saved-rename"
-                icon={Pencil}
-                tone="primary"
-                title={t('saved.rename')}
-                onPress={ask('rename')}
-                style={styles.action}
-              />
-              <Button
-                testID="saved-delete"
-                icon={Trash}
-                tone="danger"
-                title={t('delete')}
-                onPress={ask('delete')}
-                style={styles.action}
-              />
-            </>
-          )}
+          {revealed && <RowActions onAsk={ask} style={styles.action} />}
         </View>
       )}
     >
@@ -64,7 +73,7 @@ export const SavedRow = memo(function SavedRow({ row, onOpen, onAsk }) {
             testID="saved-menu"
             icon={More}
             label={`${t('saved.menu')}: ${row.name}`}
-            onPress={reveal}
+            onPress={() => ask('menu')}
           />
         }
       />

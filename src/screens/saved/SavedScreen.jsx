@@ -1,12 +1,12 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { ConfirmDialog } from '../../components/ui/Dialog';
+import { ConfirmDialog, Dialog } from '../../components/ui/Dialog';
 import { Header } from '../../components/shell/Header';
 import { Bookmark, Search } from '../../components/ui/icons';
 import { EmptyState, ListHeading } from '../../components/ui/ListRow';
 import { NameDialog } from '../../components/ui/NameDialog';
-import { SavedRow } from './SavedRow';
+import { RowActions, SavedRow } from './SavedRow';
 import { SearchField } from '../../components/ui/TextField';
 import { column, space } from '../../constants/theme';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
@@ -15,11 +15,12 @@ import { useLanguage, useT } from '../../hooks/useText';
 import { findCalculator } from '../../utils/calculators';
 import { createSearch } from '../../utils/text/search';
 
-const searchText = ({ name, calcType }) =>
-  [
-    name,
-    ...Object.values(findCalculator(calcType)?.strings ?? {}).map(strings => strings.name),
-  ].join(' ');
+// The choices side by side spell a zone such as H7, whatever the row was named.
+const searchTerms = ({ name, calcType, inputs }) => [
+  name,
+  ...Object.values(findCalculator(calcType)?.strings ?? {}).map(strings => strings.name),
+  Object.values(inputs.choices).join(''),
+];
 
 /** Newest first, both within a group and among the groups. */
 function byCalculator(rows) {
@@ -33,9 +34,17 @@ function byCalculator(rows) {
   return [...groups.values()];
 }
 
-function RowDialog({ question, row, onClose }) {
+function RowDialog({ question, row, onAsk, onClose }) {
   const t = useT();
   const { rename, remove } = useSavedActions();
+
+  if (question === 'menu') {
+    return (
+      <Dialog title={row.name} onClose={onClose}>
+        <RowActions onAsk={next => onAsk(next, row)} />
+      </Dialog>
+    );
+  }
 
   if (question === 'rename') {
     return (
@@ -67,7 +76,8 @@ export function SavedScreen() {
   const [query, setQuery] = useState('');
   const [asking, setAsking] = useState({});
   const ask = useCallback((question, row) => setAsking({ question, row }), []);
-  const search = useMemo(() => createSearch(rows, searchText), [rows]);
+  const swiped = useRef();
+  const search = useMemo(() => createSearch(rows, searchTerms), [rows]);
   const sections = useMemo(() => byCalculator(search(query)), [search, query]);
   return (
     <>
@@ -93,7 +103,9 @@ export function SavedScreen() {
             title={findCalculator(section.key)?.strings[language].name ?? t('unknownCalculator')}
           />
         )}
-        renderItem={({ item }) => <SavedRow row={item} onOpen={open} onAsk={ask} />}
+        renderItem={({ item }) => (
+          <SavedRow row={item} swipedRef={swiped} onOpen={open} onAsk={ask} />
+        )}
         ListEmptyComponent={
           rows.length === 0 ? (
             <EmptyState icon={Bookmark} text={t('saved.empty')} />
@@ -102,7 +114,7 @@ export function SavedScreen() {
           )
         }
       />
-      {asking.question && <RowDialog {...asking} onClose={() => setAsking({})} />}
+      {asking.question && <RowDialog {...asking} onAsk={ask} onClose={() => setAsking({})} />}
     </>
   );
 }

@@ -7,7 +7,7 @@ const isOdd = ({ sides }) => sides % 2 === 1;
 
 function compute(values) {
   const { shape, sides = 6, acrossFlats, width, height } = values;
-  const headline = ['acrossCorners'];
+  const headline = ['circumscribed'];
   if (shape === 'rectangle') {
     const diagonal = Math.hypot(width, height);
     return {
@@ -49,9 +49,13 @@ export default {
     field('height', 'length', { symbol: 'H', when: is('shape', 'rectangle') }),
   ],
   results: {
+    circumscribed: result('length'),
     acrossCorners: result('length'),
     acrossFlats: result('length'),
-    circumscribed: result('length'),
   },
   compute,
+  draw: ({ shape }, { sides, width = 4, height = 3 } = {}) =>
+    shape === 'rectangle'
+      ? { kind: 'polygon', width, height }
+      : { kind: 'polygon', sides: sides ?? (shape === 'hexagon' ? 6 : 8) },
 };

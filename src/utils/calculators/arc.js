@@ -1,44 +1,106 @@
 import strings from '../../constants/strings/arc';
-import { choice, field, result } from '../form/declare';
-import { axis, FEED_REMINDER, point } from '../gcode/words';
-import { exceeds } from '../numbers/maths';
-import { amount, InputError } from '../text/messages';
+import {
+  choice,
+  diameterField,
+  field,
+  is,
+  radiusField,
+  result,
+  underMore,
+  zField,
+} from '../form/declare';
+import { movesProgram } from '../gcode/operations';
+import { contourOf, reversed } from '../geometry/contour';
+import { checkCornerZ } from '../machining/slips';
+import { exceeds, sin, tan } from '../numbers/maths';
+import { atMost, refuseIf } from '../text/messages';
+import { noseRadiusField, pointAlong } from './shared/corner';
 
-function compute({ feature, travel, diameter, shoulderDiameter, faceZ, radius }) {
-  const outward = feature === 'od' ? 1 : -1;
-  const [larger, smaller] =
-    outward > 0 ? [shoulderDiameter, diameter] : [diameter, shoulderDiameter];
-  if (!exceeds(larger, smaller)) {
-    throw new InputError('shoulderDiameter', `noShoulder.${feature}`);
+const EXAMPLE = { diameter: 40, faceZ: -20, radius: 3, cylinderAngle: 0, faceAngle: 90 };
+
+/** How far the tangent points lie from the sharp corner, for each mm of radius. */
+const reachOf = ({ cylinderAngle, faceAngle }) => tan((faceAngle - cylinderAngle) / 2);
+
+/** Toward the chuck, a fillet runs from the cylinder onto the face, and a round the other way. */
+function contour(values) {
+  const { feature, corner, diameter, faceZ, radius, cylinderAngle, faceAngle, noseRadius } = values;
+  const bore = feature === 'bore';
+  const sharp = { x: diameter, z: faceZ, radius };
+  const [before, after] =
+    corner === 'round' ? [faceAngle, cylinderAngle] : [cylinderAngle, faceAngle];
+  const leg = radius * (reachOf(values) + 0.6);
+  const corners = [
+    pointAlong(sharp, before, -leg, bore),
+    sharp,
+    pointAlong(sharp, after, leg, bore),
+  ];
+  const refuse = (_, key) => refuseIf(true, 'radius', key === 'smallerThanNose' ? key : 'tooSmall');
+  return { bore, corners, ...contourOf(corners, { bore, noseRadius, refuse }) };
+}
+
+function checkRoom(values) {
+  const { feature, corner, diameter, shoulderDiameter, radius, cylinderAngle, faceAngle } = values;
+  refuseIf(!exceeds(faceAngle, cylinderAngle), 'faceAngle', 'faceNotSteeper');
+  const fits = (room, angle, key) => {
+    const most = room / 2 / sin(angle) / reachOf(values);
+    refuseIf(exceeds(radius, most), 'radius', key, { max: atMost(most) });
+  };
+  if (corner === 'fillet') {
+    const [larger, smaller] =
+      feature === 'od' ? [shoulderDiameter, diameter] : [diameter, shoulderDiameter];
+    refuseIf(!exceeds(larger, smaller), 'shoulderDiameter', `noShoulder.${feature}`);
+    fits(larger - smaller, faceAngle, 'tallerThanShoulder');
   }
-  if (exceeds(smaller + 2 * radius, larger)) {
-    throw new InputError('radius', 'tallerThanShoulder', { max: amount((larger - smaller) / 2) });
+  // One of the two legs may run in toward the axis.
+  const inward = (corner === 'round') === (feature === 'od') ? faceAngle : cylinderAngle;
+  if (inward > 0) {
+    fits(diameter, inward, 'pastTheAxis');
   }
-  const centre = { x: diameter + 2 * outward * radius, z: faceZ + radius };
-  const onCylinder = { x: diameter, z: centre.z };
-  const onFace = { x: centre.x, z: faceZ };
-  const toChuck = travel === 'toChuck';
-  const [start, end] = toChuck ? [onCylinder, onFace] : [onFace, onCylinder];
-  const code = toChuck === (feature === 'od') ? 'G02' : 'G03';
+}
+
+function compute(values) {
+  checkRoom(values);
+  const { part, tip } = contour(values);
+  const inOrder = path => (values.travel === 'toChuck' ? path : reversed(path));
+  refuseIf(part.length < 2, 'radius', 'tooSmall');
+  const [start, end] = inOrder(part);
   return {
     results: {
       startX: start.x,
       startZ: start.z,
       endX: end.x,
       endZ: end.z,
-      centreX: centre.x,
-      centreZ: centre.z,
+      centreX: end.centre.x,
+      centreZ: end.centre.z,
     },
     headline: ['endX', 'endZ'],
-    programs: {
-      arc: [
-        FEED_REMINDER,
-        ['G18'],
-        ['G01', ...point(start.x, start.z)],
-        [code, ...point(end.x, end.z), axis('R', radius, 'radius')],
-      ],
-    },
-    diagram: { kind: 'profile', start, end, centre, bore: feature === 'bore' },
+    programs: [movesProgram('arc', inOrder(tip), values.noseRadius)],
+  };
+}
+
+function draw({ feature, corner, travel }, solved = { ...EXAMPLE, feature, corner }) {
+  const { bore, corners, part } = contour({ ...solved, noseRadius: 0 });
+  const [onCylinder, onFace] =
+    corner === 'round' ? [corners[2], corners[0]] : [corners[0], corners[2]];
+  return {
+    kind: 'contour',
+    bore,
+    // A fillet's shoulder is drawn cut short.
+    outline: [
+      corners[0],
+      ...part,
+      corners[2],
+      ...(corner === 'fillet' ? [pointAlong(corners[2], 0, solved.radius)] : []),
+    ],
+    path: travel === 'toChuck' ? part : reversed(part),
+    dimensions: [
+      { id: 'diameter', type: 'diameter', at: solved.cylinderAngle ? corners[1] : onCylinder },
+      { id: 'shoulderDiameter', type: 'diameter', at: onFace },
+      { id: 'faceZ', type: 'z', at: corners[1] },
+      { id: 'radius', type: 'radius', from: part[0], to: part[1] },
+      { id: 'cylinderAngle', type: 'angle', from: corners[1], to: onCylinder },
+      { id: 'faceAngle', type: 'angle', from: corners[1], to: onFace },
+    ],
   };
 }
 
@@ -47,13 +109,19 @@ export default {
   strings,
   glyph: 'M3 5h7v7a10 10 0 0 0 10 10h9v6H3M20 12l-6.5 6.5M20 10v4M18 12h4',
   inputs: [
-    choice('feature', ['od', 'bore']),
-    choice('travel', ['toChuck', 'fromChuck']),
-    field('diameter', 'length', { symbol: 'd' }),
+    choice('feature', ['od', 'bore'], { narrow: true }),
+    choice('corner', ['fillet', 'round'], { narrow: true }),
+    diameterField('diameter', { symbol: 'd', label: ({ feature }) => `diameters.${feature}` }),
     // Zero is the flat bottom of a blind bore.
-    field('shoulderDiameter', 'length', { symbol: 'D', min: 0 }),
-    field('faceZ', 'coordinate', { symbol: 'Z', signed: true }),
-    field('radius', 'length', { symbol: 'R' }),
+    diameterField('shoulderDiameter', { symbol: 'D', min: 0, when: is('corner', 'fillet') }),
+    zField('faceZ', { check: checkCornerZ }),
+    radiusField('radius', { symbol: 'R' }),
+    choice('travel', ['toChuck', 'fromChuck']),
+    ...underMore([
+      field('cylinderAngle', 'angle', { symbol: 'α', min: 0, below: 90, default: 0 }),
+      field('faceAngle', 'angle', { symbol: 'β', min: 0, max: 90, default: 90 }),
+      noseRadiusField(),
+    ]),
   ],
   results: {
     startX: result('coordinate', 'X'),
@@ -64,4 +132,5 @@ export default {
     centreZ: result('coordinate', 'Z'),
   },
   compute,
+  draw,
 };

@@ -1,7 +1,7 @@
 import strings from '../../constants/strings/boltCircle';
-import { field, result } from '../form/declare';
+import { diameterField, field, result } from '../form/declare';
 import { cos, sin } from '../numbers/maths';
-import { notice } from '../text/messages';
+import { note } from '../text/messages';
 
 const COLUMNS = [
   { id: 'hole', quantity: 'count' },
@@ -23,9 +23,8 @@ function compute({ holes, pcd, startAngle, centreX, centreY }) {
   return {
     results: { step: 360 / holes },
     headline: ['step'],
-    notices: [notice('plainCoordinates')],
+    notices: [note('plainCoordinates')],
     table: { id: 'hole', columns: COLUMNS, rows },
-    diagram: { kind: 'holes', holes: rows, centre: { x: centreX, y: centreY }, radius: pcd / 2 },
   };
 }
 
@@ -36,11 +35,12 @@ export default {
     'M2 16a14 14 0 1 0 28 0a14 14 0 1 0-28 0M14 7.5a2 2 0 1 0 4 0a2 2 0 1 0-4 0M14 24.5a2 2 0 1 0 4 0a2 2 0 1 0-4 0M5.5 16a2 2 0 1 0 4 0a2 2 0 1 0-4 0M22.5 16a2 2 0 1 0 4 0a2 2 0 1 0-4 0M16 14v4M14 16h4',
   inputs: [
     field('holes', 'count', { symbol: 'n', min: 1, max: 360 }),
-    field('pcd', 'length', { symbol: 'PCD' }),
+    diameterField('pcd', { symbol: 'PCD' }),
     field('centreX', 'coordinate', { symbol: 'X', signed: true, default: 0 }),
     field('centreY', 'coordinate', { symbol: 'Y', signed: true, default: 0 }),
     field('startAngle', 'angle', { symbol: 'θ', signed: true, default: 0 }),
   ],
   results: { step: result('angle') },
   compute,
+  draw: (_, { holes = 6, startAngle = 30 } = {}) => ({ kind: 'holes', holes, startAngle }),
 };

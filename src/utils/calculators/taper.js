@@ -1,134 +1,178 @@
 import strings from '../../constants/strings/taper';
-import { checkAgrees } from '../geometry/spareValues';
-import { choice, field, is, result } from '../form/declare';
-import { axis, FEED_REMINDER, point } from '../gcode/words';
-import { atan2, difference, exceeds, tan } from '../numbers/maths';
-import { amount, InputError, notice } from '../text/messages';
+import MACHINE_TAPERS from '../../constants/tables/machineTapers.json';
+import {
+  choice,
+  diameterField,
+  field,
+  is,
+  picker,
+  result,
+  underMore,
+  zField,
+} from '../form/declare';
+import { operation } from '../gcode/operations';
+import { solveTaper } from '../geometry/solveTaper';
+import { checkCornerZ } from '../machining/slips';
+import { roundLength, toMetric } from '../numbers/units';
+import { caution, message, note } from '../text/messages';
+import { noseRadiusField, slopeContour } from './shared/corner';
 
 const CLEARANCE = 2;
+const EXAMPLE = { largeDiameter: 40, smallDiameter: 24, length: 50, startZ: 0 };
+const ANGLE = { minutesAndSeconds: true };
 
-function missing(sizes, { ratioOneTo, angle }) {
-  const given = sizes.filter(Boolean).length;
-  if (given + (ratioOneTo || angle ? 1 : 0) >= 3) {
-    return undefined;
-  }
-  if (ratioOneTo && angle && given === 1) {
-    throw new InputError(undefined, 'oneFact');
-  }
-  return { key: 'prompts.anyThree' };
-}
-
-/** Completes the three sizes from two of them and the ratio. */
-function solve(large, small, length, ratio) {
-  if (large && small && length) {
-    return { large, small, length };
-  }
-  if (!large) {
-    return { large: small + ratio * length, small, length };
-  }
-  if (!small) {
-    if (exceeds(ratio * length, large)) {
-      throw new InputError('length', 'pastThePoint', { max: amount(large / ratio) });
-    }
-    return { large, small: difference(large, ratio * length), length };
-  }
-  if (!exceeds(large, small)) {
-    throw new InputError('smallDiameter', 'cylinderHasNoTaper');
-  }
-  return { large, small, length: (large - small) / ratio };
-}
-
-const toolPath = ({ large, small, length }) => [
-  FEED_REMINDER,
-  ['G00', ...point(large + 2 * CLEARANCE, CLEARANCE)],
-  ['G00', axis('X', small)],
-  ['G01', axis('Z', 0)],
-  ['G01', axis('X', large), axis('Z', -length, 'length')],
-  ['G01', axis('X', large + 2 * CLEARANCE)],
-  ['G00', axis('Z', CLEARANCE)],
+const PRESETS = [
+  { value: 'none', blank: true },
+  ...MACHINE_TAPERS.map(taper => ({
+    value: taper.id,
+    label: taper.family === '7:24' ? `BT${taper.id}` : taper.id,
+    terms: [
+      `${taper.family} ${taper.id.replace(/^\D+/, '')}`,
+      ...(taper.family === 'Morse' ? ['莫氏'] : []),
+    ],
+    detail: ({ t, withSeparator }) =>
+      `${t(`families.${taper.family.replace(':', '')}`)} · ${withSeparator(taper.taper)}`,
+    data: taper,
+  })),
 ];
 
-function compute(values) {
-  const { angleIs, largeDiameter, smallDiameter, ratioOneTo, angle } = values;
-  const swapped = exceeds(smallDiameter, largeDiameter);
-  const sizes = [
-    ...(swapped ? [smallDiameter, largeDiameter] : [largeDiameter, smallDiameter]),
-    values.length,
-  ];
-  const prompt = missing(sizes, values);
-  if (prompt) {
-    return { prompt };
+function presetFields({ data: preset }) {
+  if (!preset) {
+    return {};
   }
-  const halves = angleIs === 'half' ? 1 : 2;
-  const taper = solve(...sizes, ratioOneTo ? 1 / ratioOneTo : 2 * tan(angle / halves));
-  const { large, small, length } = taper;
-  const ratio = difference(large, small) / length;
-  const halfAngle = atan2(ratio, 2);
-  if (ratio === 0 && (ratioOneTo || angle)) {
-    throw new InputError(ratioOneTo ? 'ratioOneTo' : 'angle', 'cylinderHasNoTaper');
-  }
-  checkAgrees('ratioOneTo', ratioOneTo, 1 / ratio, 'ratio');
-  checkAgrees('angle', angle, halves * halfAngle, 'angle');
-  const results = {
-    largeDiameter: large,
-    smallDiameter: small,
-    length,
-    ratioOneTo: ratio === 0 ? undefined : 1 / ratio,
-    ratio,
-    halfAngle,
-    includedAngle: 2 * halfAngle,
-  };
-  const found = ['largeDiameter', 'smallDiameter', 'length'].filter(id => !values[id]);
+  const { unit, largeDiameter, length, taper } = preset;
+  const size = text => text && { text, unit, value: toMetric(Number(text), 'length', unit) };
+  const [rise, run] = taper.split(':');
   return {
-    results,
-    headline: [...found, 'halfAngle'],
-    notices: [
-      swapped && notice('swapped', undefined, 'caution'),
-      ratio === 0 && notice('cylinder'),
-    ],
-    programs: { taper: toolPath(taper) },
-    diagram: {
-      kind: 'profile',
-      start: { x: small, z: 0 },
-      end: { x: large, z: -length },
-      bore: false,
+    fields: {
+      largeDiameter: size(largeDiameter),
+      length: size(length),
+      ratioOneTo: { text: taper, unit, value: run / rise },
+      smallDiameter: undefined,
+      angle: undefined,
     },
   };
 }
+
+/** An outside taper has its small end at the face, and a bore its large end. */
+function contour({ large, small, length }, { side, startZ, noseRadius }) {
+  const bore = side === 'bore';
+  const [start, end] = [
+    { x: bore ? large : small, z: startZ },
+    { x: bore ? small : large, z: startZ - length },
+  ];
+  return { bore, start, end, ...slopeContour(start, end, { bore, noseRadius, blame: 'length' }) };
+}
+
+function toolPath({ bore, start, end, tip }, noseRadius = 0, unit) {
+  // A bar has little room behind it in a small bore.
+  const inside = end.x - Math.min(1, end.x / 10);
+  const clearX = bore
+    ? roundLength(inside, unit, { mm: 0.01, inch: 0.001 }, 'down')
+    : end.x + 2 * CLEARANCE;
+  const clearZ = Math.max(start.z, 0) + CLEARANCE;
+  return {
+    id: 'taper',
+    moves: { noseRadius },
+    operations: [
+      operation('comment', { text: 'SET SPEED AND FEED FIRST' }),
+      operation('rapid', { x: clearX, z: clearZ }),
+      ...(start.z < 0 ? [operation('rapid', { z: start.z + CLEARANCE })] : []),
+      // Behind the face there may be stock in the way, so the tool feeds in.
+      operation(start.z < 0 ? 'line' : 'rapid', { x: tip[0].x }),
+      operation('line', { z: tip[0].z }),
+      operation('line', { x: tip.at(-1).x, z: tip.at(-1).z }),
+      operation('line', { x: clearX }),
+      operation('rapid', { z: clearZ }),
+    ],
+  };
+}
+
+function compute(values, { unit }) {
+  const taper = solveTaper(values);
+  if (!taper) {
+    return { prompt: message('prompts.anyThree') };
+  }
+  const { large, small, length, ratio, halfAngle, swapped } = taper;
+  const found = ['largeDiameter', 'smallDiameter', 'length'].filter(id => values[id] === undefined);
+  return {
+    results: {
+      largeDiameter: large,
+      smallDiameter: small,
+      length,
+      ratioOneTo: ratio === 0 ? undefined : 1 / ratio,
+      ratio,
+      perFoot: 12 * ratio,
+      halfAngle,
+      includedAngle: 2 * halfAngle,
+    },
+    headline: [...found, 'halfAngle'],
+    notices: [swapped && caution('swapped'), ratio === 0 && note('cylinder')],
+    programs: [toolPath(contour(taper, values), values.noseRadius, unit)],
+  };
+}
+
+function draw({ side }, solved = { ...EXAMPLE, side }) {
+  const { bore, start, end, corners } = contour(solveTaper(solved), solved);
+  const [small, large] = bore ? [end, start] : [start, end];
+  return {
+    kind: 'contour',
+    bore,
+    outline: corners,
+    path: [start, end],
+    stretches: true,
+    dimensions: [
+      { id: 'largeDiameter', type: 'diameter', at: large },
+      { id: 'smallDiameter', type: 'diameter', at: small },
+      { id: 'length', type: 'length', from: start, to: end },
+      { id: 'angle', type: 'angle', from: start, to: end },
+      { id: 'ratioOneTo', type: 'slope', from: start, to: end },
+      { id: 'startZ', type: 'z', at: start },
+    ],
+  };
+}
+
+// With another size or slope, it is no longer the preset's taper.
+const ONE_OF = { anyOf: true, clears: ['preset'] };
 
 export default {
   id: 'taper',
   strings,
   glyph: 'M5 6l22 5v10L5 26zM1 16h7M12 16h1M17 16h7M28 16h3',
   inputs: [
-    field('largeDiameter', 'length', { symbol: 'D', anyOf: true }),
-    field('smallDiameter', 'length', { symbol: 'd', anyOf: true }),
+    picker('preset', PRESETS, { default: 'none', narrow: true, onChoose: presetFields }),
+    choice('side', ['od', 'bore'], { narrow: true, labelled: true }),
+    diameterField('largeDiameter', { symbol: 'D', ...ONE_OF }),
+    diameterField('smallDiameter', { symbol: 'd', min: 0, anyOf: true }),
     field('length', 'length', { symbol: 'L', anyOf: true }),
-    field('ratioOneTo', 'ratio', { symbol: '1 : x', prefix: /^\s*[1１]\s*[:：]/, anyOf: true }),
+    field('ratioOneTo', 'taper', { symbol: '1 : x', ...ONE_OF }),
     choice('angleIs', ['half', 'included'], { implied: true }),
     field('angle', 'angle', {
       symbol: 'α/2',
       label: 'halfAngle',
       below: 90,
-      anyOf: true,
       when: is('angleIs', 'half'),
+      ...ONE_OF,
     }),
     field('angle', 'angle', {
       symbol: 'α',
       label: 'includedAngle',
       below: 180,
-      anyOf: true,
       when: is('angleIs', 'included'),
+      ...ONE_OF,
     }),
+    ...underMore([zField('startZ', { default: 0, check: checkCornerZ }), noseRadiusField()]),
   ],
   results: {
-    largeDiameter: result('length', 'D'),
-    smallDiameter: result('length', 'd'),
-    length: result('length', 'L'),
-    ratioOneTo: result('ratio', '1 : x'),
+    largeDiameter: result('size', 'D'),
+    smallDiameter: result('size', 'd'),
+    length: result('size', 'L'),
+    ratioOneTo: result('taper', '1 : x'),
     ratio: result('ratio', 'C'),
-    halfAngle: result('angle', 'α/2'),
-    includedAngle: result('angle', 'α'),
+    perFoot: result('taperPerFoot'),
+    halfAngle: result('angle', 'α/2', ANGLE),
+    includedAngle: result('angle', 'α', ANGLE),
   },
   compute,
+  draw,
 };

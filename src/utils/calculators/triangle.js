@@ -1,15 +1,15 @@
 import strings from '../../constants/strings/triangle';
 import { choice, field, is, result } from '../form/declare';
-import { notice } from '../text/messages';
+import { caution, message } from '../text/messages';
 import { aas, asa, right, sas, ssa, sss } from '../geometry/solveTriangle';
 
 const PARTS = {
   sideA: result('length', 'a'),
   sideB: result('length', 'b'),
   sideC: result('length', 'c'),
-  angleA: result('angle', 'A'),
-  angleB: result('angle', 'B'),
-  angleC: result('angle', 'C'),
+  angleA: result('angle', 'A', { minutesAndSeconds: true }),
+  angleB: result('angle', 'B', { minutesAndSeconds: true }),
+  angleC: result('angle', 'C', { minutesAndSeconds: true }),
 };
 const ANSWER = { ...PARTS, area: result('area') };
 
@@ -40,10 +40,9 @@ function fieldsOf(mode) {
 }
 
 function compute(values) {
-  const answers = MODES[values.mode].solve(values);
-  const [first, second] = answers;
+  const [first, second] = MODES[values.mode].solve(values);
   if (!first) {
-    return { prompt: { key: 'prompts.anyTwo' } };
+    return { prompt: message('prompts.anyTwo') };
   }
   return {
     results: { ...first, ...(second && asSecond(second)) },
@@ -53,8 +52,7 @@ function compute(values) {
       : Object.keys(PARTS)
           .filter(id => !values[id])
           .slice(0, 2),
-    notices: [second && notice('ambiguous', undefined, 'caution')],
-    diagram: { kind: 'triangle', answers },
+    notices: [second && caution('ambiguous')],
   };
 }
 
@@ -62,10 +60,19 @@ export default {
   id: 'triangle',
   strings,
   glyph: 'M3 26h25V6zM23 26v-5h5M11.5 26a8.5 8.5 0 0 0-1.9-5.3',
-  inputs: [choice('mode', Object.keys(MODES)), ...Object.keys(MODES).flatMap(fieldsOf)],
+  inputs: [
+    choice('mode', Object.keys(MODES), { modes: true, labelled: true }),
+    ...Object.keys(MODES).flatMap(fieldsOf),
+  ],
   results: {
     ...ANSWER,
-    ...asSecond(ANSWER, ({ quantity, symbol }) => result(quantity, symbol && `${symbol}₂`)),
+    ...asSecond(ANSWER, first => ({ ...first, symbol: first.symbol && `${first.symbol}₂` })),
   },
   compute,
+  draw: ({ mode }, solved) => ({
+    kind: 'triangle',
+    answers: solved
+      ? MODES[mode].solve(solved)
+      : sas({ sideA: 3, sideB: 5, angleC: mode === 'right' ? 90 : 65 }),
+  }),
 };

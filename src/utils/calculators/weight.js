@@ -1,9 +1,10 @@
-import { KG_PER_LB } from '../../constants/quantities';
+import { KG_PER_LB } from '../../constants/units';
 import strings from '../../constants/strings/weight';
-import { choice, field, is, picker, result } from '../form/declare';
-import { exceeds } from '../numbers/maths';
-import { InputError } from '../text/messages';
-import { densityText, materialOptions } from '../machining/materials';
+import { choice, diameterField, field, is, result, underMore } from '../form/declare';
+import { exceeds, roundTo } from '../numbers/maths';
+import { atLeast, refuseIf } from '../text/messages';
+import { densityText } from '../machining/materials';
+import { materialPicker } from './shared/materialInputs';
 
 const SECTIONS = {
   round: ({ diameter }) => (Math.PI / 4) * diameter ** 2,
@@ -12,17 +13,32 @@ const SECTIONS = {
   plate: ({ width, thickness }) => width * thickness,
 };
 
+const BUYING = { group: 'buying' };
+
+/** Each part uses its length and one cut-off. */
+function barsToBuy({ barLength, remnant, length, cutOff, quantity }, kgPerMm) {
+  const perBar = roundTo((barLength - remnant) / (length + cutOff), 1, 'down');
+  refuseIf(perBar < 1, 'barLength', 'barTooShort', { min: atLeast(length + cutOff + remnant) });
+  const bars = Math.ceil(quantity / perBar);
+  return { perBar, bars, bought: bars * barLength * kgPerMm };
+}
+
 function compute(values) {
-  const { shape, material, diameter, innerDiameter, length, quantity } = values;
-  if (shape === 'tube' && !exceeds(diameter, innerDiameter)) {
-    throw new InputError('innerDiameter', 'noWall');
-  }
+  const { shape, material, diameter, innerDiameter, length, quantity, barLength } = values;
+  refuseIf(shape === 'tube' && !exceeds(diameter, innerDiameter), 'innerDiameter', 'noWall');
   const volume = (SECTIONS[shape](values) * length) / 1000;
   const each = (volume * material.densityGcm3) / 1000;
   const total = each * quantity;
   return {
-    results: { density: material.densityGcm3, volume, each, total, totalLb: total / KG_PER_LB },
-    headline: ['total'],
+    results: {
+      density: material.densityGcm3,
+      volume,
+      each,
+      total,
+      totalLb: total / KG_PER_LB,
+      ...(barLength && barsToBuy(values, each / length)),
+    },
+    headline: barLength ? ['bars', 'bought'] : ['total'],
   };
 }
 
@@ -32,14 +48,19 @@ export default {
   glyph: 'M8 12h16l4 16H4zM12 7.5a4 4 0 1 0 8 0a4 4 0 1 0-8 0',
   inputs: [
     choice('shape', Object.keys(SECTIONS)),
-    picker('material', materialOptions(densityText), { default: 'steel-1045' }),
-    field('diameter', 'length', { symbol: 'D', when: is('shape', 'round', 'tube') }),
-    field('innerDiameter', 'length', { symbol: 'd', when: is('shape', 'tube') }),
+    materialPicker(densityText, { default: 'steel-1045' }),
+    diameterField('diameter', { symbol: 'D', when: is('shape', 'round', 'tube') }),
+    diameterField('innerDiameter', { symbol: 'd', when: is('shape', 'tube') }),
     field('acrossFlats', 'length', { symbol: 'S', when: is('shape', 'hex') }),
     field('width', 'length', { symbol: 'W', when: is('shape', 'plate') }),
     field('thickness', 'length', { symbol: 'T', when: is('shape', 'plate') }),
     field('length', 'length', { symbol: 'L' }),
     field('quantity', 'count', { default: 1 }),
+    ...underMore([
+      field('barLength', 'length', { optional: true, wide: true }),
+      field('cutOff', 'length', { min: 0, default: 0 }),
+      field('remnant', 'length', { min: 0, default: 0 }),
+    ]),
   ],
   results: {
     total: result('kilograms'),
@@ -47,6 +68,9 @@ export default {
     each: result('kilograms'),
     volume: result('volume'),
     density: result('density'),
+    perBar: result('count', undefined, BUYING),
+    bars: result('count', undefined, BUYING),
+    bought: result('kilograms', undefined, BUYING),
   },
   compute,
 };

@@ -1,21 +1,16 @@
-// How a calculator declares its inputs. Any input may have `when(values)`, which hides it, and a
-// `label`, the key of its name if that is not its id. `label`, `default` and `options` may be
-// functions of the values of the inputs above.
+// How a calculator declares its inputs and results. shapes.js says what the details mean.
 
-/**
- * A number. It must be above zero unless it has `min` or is `signed`.
- * - `min`, `max`: inclusive limits. `below`: an exclusive one. `tooLow`: its own message for too low.
- * - `optional`, or `default`: it may stay empty. `anyOf`: the formula says which ones it needs.
- * - `remembered`: it is kept in the settings, and survives Reset.
- * - `hint`: it has a line of help beside it. `wide`: it has a row to itself.
- * - `prefix`: a pattern that people may type before the number.
- */
-export const field = (id, quantity, details) => ({ kind: 'field', id, quantity, ...details });
+export const field = (id, quantity, details) => ({ kind: 'number', id, quantity, ...details });
 
-/**
- * A few values side by side, the first being the default. `onChoose` may change other inputs.
- * An `implied` choice is left out of copies, since the fields that it shows say the same.
- */
+export const diameterField = (id, details) =>
+  field(id, 'length', { marks: ['ø', 'd', 'x'], ...details });
+
+export const radiusField = (id, details) => field(id, 'length', { marks: ['r'], ...details });
+
+export const zField = (id, details) =>
+  field(id, 'coordinate', { symbol: 'Z', signed: true, ...details });
+
+/** A few values side by side, the first being the default. */
 export const choice = (id, values, details) => ({
   kind: 'choice',
   id,
@@ -24,12 +19,25 @@ export const choice = (id, values, details) => ({
   ...details,
 });
 
-/**
- * A long list. An option has a `value`, and may have a `label` or `names` by language, a
- * `detail(display)`, and `data` that the formula gets in place of the value. A `narrow`
- * picker shares its row. A `blank` option stands for no choice. `gauge` names a bar to show below.
- */
-export const picker = (id, options, details) => ({ kind: 'picker', id, options, ...details });
+/** A choice from a list that opens over the screen. */
+export const picker = (id, options, details) => ({
+  kind: 'choice',
+  picker: true,
+  id,
+  options,
+  ...details,
+});
+
+export const name = (id, details) => ({ kind: 'name', id, ...details });
+
+/** Row n's fields have the ids `<rowId>-<n>-<column>`. */
+export const list = (id, rowId, columns, details) => ({
+  kind: 'list',
+  id,
+  rowId,
+  columns,
+  ...details,
+});
 
 /** For `when`: the choice `id` has one of these values. */
 export const is =
@@ -37,4 +45,17 @@ export const is =
   values =>
     wanted.includes(values[id]);
 
-export const result = (quantity, symbol) => ({ quantity, symbol });
+/** These inputs show only `when`, and then by their own rule. */
+export const only = (when, inputs) =>
+  inputs.map(input => ({
+    ...input,
+    when: values => when(values) && (input.when?.(values) ?? true),
+  }));
+
+export const underMore = inputs => inputs.map(input => ({ ...input, more: true }));
+
+/** With no `quantity` it is text. A `group` has a heading. An angle may also show in `minutesAndSeconds`. */
+export const result = (quantity, symbol, details) => ({ quantity, symbol, ...details });
+
+export const resolve = (detail, ...known) =>
+  typeof detail === 'function' ? detail(...known) : detail;

@@ -1,67 +1,79 @@
-// A form is `{unit, choices, fields, material}`. A stored one has a copy of its custom `material`,
-// so that it still opens after that material is deleted.
-import { same } from '../numbers/maths';
+// Each of these gives a new Form, and leaves the old one as it is.
+import { rowsOf } from './kinds/list';
 
-export const rememberedFields = calculator => calculator.inputs.filter(input => input.remembered);
-
-const collect = (inputs, valueOf) =>
-  Object.fromEntries(
-    inputs.map(input => [input.id, valueOf(input)]).filter(([, value]) => value !== undefined),
-  );
+export const emptyForm = unit => ({ unit, choices: {}, fields: {} });
 
 /** The form that a Saved or History row holds. */
 export const storedForm = ({ unit, inputs }) => ({ ...inputs, unit });
 
-/** What a tile opens: the newest inputs in History, in the default unit. */
-export function openingForm(calculator, settings, history) {
-  const newest = history.find(({ calcType }) => calcType === calculator.id)?.inputs;
-  const remembered = collect(rememberedFields(calculator), ({ id }) =>
-    settings[id] ? { value: settings[id] } : undefined,
-  );
+const without = (byId, ids) =>
+  byId && Object.fromEntries(Object.entries(byId).filter(([id]) => !ids.includes(id)));
+
+const withoutEmpty = byId =>
+  Object.fromEntries(Object.entries(byId).filter(([, value]) => value !== undefined));
+
+/** These inputs go back to today's defaults. */
+export const cleared = (form, ids) =>
+  ids?.length > 0
+    ? {
+        ...form,
+        choices: without(form.choices, ids),
+        fields: without(form.fields, ids),
+        defaults: without(form.defaults, ids),
+      }
+    : form;
+
+export const machineFieldIds = ({ inputs }) =>
+  inputs.filter(({ machine }) => machine).map(({ id }) => id);
+
+/** `change` gives the list's new rows from its old ones. */
+export const withRows = (form, list, change) => ({
+  ...form,
+  lists: { ...form.lists, [list.id]: change(rowsOf(list, form)) },
+});
+
+export const withRowValues = (form, list, index, values) =>
+  withRows(form, list, rows => rows.map((row, at) => (at === index ? { ...row, ...values } : row)));
+
+export function withEntry(form, { id, input, row }, entry) {
+  const edited = { ...cleared(form, input.clears), lastEdited: id };
+  return row
+    ? withRowValues(edited, row.list, row.index, { [input.id]: entry })
+    : { ...edited, fields: { ...edited.fields, [id]: entry } };
+}
+
+/** Puts one mode's inputs aside, and brings out another's. */
+function inMode(calculator, form, input, from, to) {
+  const { unit, otherModes, ...aside } = cleared(form, [input.id, ...machineFieldIds(calculator)]);
+  const { [to]: returning, ...others } = otherModes ?? {};
   return {
-    choices: {},
-    ...newest,
-    fields: { ...newest?.fields, ...remembered },
-    unit: settings.unit,
+    ...emptyForm(unit),
+    ...returning,
+    otherModes: { ...others, ...(from && { [from]: aside }) },
   };
 }
 
-export const resetForm = (calculator, form) => ({
-  unit: form.unit,
-  choices: {},
-  fields: collect(rememberedFields(calculator), ({ id }) => form.fields[id]),
-});
-
-export const withEntry = (form, id, entry) => ({
-  ...form,
-  fields: { ...form.fields, [id]: entry },
-});
-
-/** `values` are the form's before the choice, from which `onChoose` may carry a value over. */
-export function withChoice(form, input, option, values) {
-  const { choices, fields = {} } = input.onChoose?.(option, values) ?? {};
-  // A field that already holds the value keeps the text that was typed into it.
-  const carried = Object.entries(fields).filter(
-    ([id, { value }]) => Number.isFinite(value) && !same(value, form.fields[id]?.value),
-  );
+/** `known` is what `onChoose` may look at: see shapes.js. */
+export function withChoice(calculator, { input, option: old }, option, known) {
+  const { choices, fields } = input.onChoose?.(option, known) ?? {};
+  let { form } = known;
+  if (option.value !== old?.value) {
+    form = input.modes
+      ? inMode(calculator, form, input, old?.value, option.value)
+      : cleared(form, input.clears);
+  }
   return {
     ...form,
     choices: { ...form.choices, ...choices, [input.id]: option.value },
-    fields: { ...form.fields, ...Object.fromEntries(carried) },
+    fields: withoutEmpty({ ...form.fields, ...fields }),
   };
 }
 
-export const customMaterial = ({ values: { material } }) =>
-  material?.name === undefined ? undefined : material;
-
-/** The inputs on show, as Saved and History store them. */
-export function storedInputs(form, evaluation) {
-  const { inputs } = evaluation;
-  const chosen = inputs.filter(({ option }) => option);
-  const filled = inputs.filter(({ text }) => text?.trim()).map(({ input }) => input);
-  return {
-    choices: Object.fromEntries(chosen.map(({ input, option }) => [input.id, option.value])),
-    fields: collect(filled, ({ id }) => form.fields[id]),
-    material: customMaterial(evaluation),
-  };
+/** A stored job's default holds until an edit changes what it was worked out from. */
+export function withDefaultsFollowing(form, before, after) {
+  const changed = before.filter(({ id, todaysDefault }) =>
+    after.some(state => state.id === id && state.todaysDefault !== todaysDefault),
+  );
+  const ids = changed.map(({ id }) => id);
+  return { ...form, defaults: without(form.defaults, ids) };
 }

@@ -1,66 +1,80 @@
-// An entry is what stands behind a field: `text` as typed, the `unit` it was typed in, and its exact
-// metric `value` if it has one. An entry that the app worked out has a value alone.
 import { QUANTITIES } from '../../constants/quantities';
-import { exceeds } from '../numbers/maths';
-import { plainText } from '../text/plainText';
+import { clamp, exceeds, same } from '../numbers/maths';
 import { readNumber } from '../numbers/readNumber';
-import { toMetric } from '../numbers/units';
+import { roundEstimate } from '../numbers/units';
+import { amount, atLeast, atMost, InputError, orError } from '../text/messages';
+import { plainText } from '../text/plainText';
 
 const HALF_TYPED_ZERO = /^[+-]?0*[.,]0*$/;
 
-const read = (field, text, separator) =>
-  readNumber(field.prefix ? text.replace(field.prefix, '') : text, {
-    whole: QUANTITIES[field.quantity].whole,
-    separator,
-  });
+function readText({ quantity, symbol = '', marks = [] }, text, unit, separator) {
+  const options = { quantity, unit, separator, marks: [...marks, symbol.toLowerCase()] };
+  return orError(() => readNumber(text, options));
+}
 
 export function typedEntry(field, text, { unit, separator }) {
-  const { number } = read(field, text, separator);
-  return number === undefined
-    ? { text, unit }
-    : { text, unit, value: toMetric(number, field.quantity, unit) };
+  const { value } = readText(field, text, unit, separator);
+  return value === undefined ? { text, unit } : { text, unit, value };
 }
 
-export function withSignFlipped(field, entry, display) {
-  const text = plainText(entry?.text ?? '');
-  const flipped = text.startsWith('-') ? text.slice(1) : `-${text.replace(/^\+/, '')}`;
-  return entry?.value === undefined
-    ? typedEntry(field, flipped, display)
-    : { ...entry, text: flipped, value: 0 - entry.value };
-}
-
-function rangeError({ signed, min, max, below, tooLow, quantity }, value, display) {
-  const limit = number => display.brief(number, quantity) + display.suffix(quantity);
-  const refuse = (key, params) => ({ key: `errors.${key}`, params });
-  const outside = () => refuse('range', { min: display.brief(min, quantity), max: limit(max) });
+function rangeError({ id, signed, min, max, below, quantity }, value, text) {
+  const range = () => ({
+    min: { ...atLeast(min, quantity), bare: true },
+    max: atMost(max, quantity),
+  });
   if (min === undefined ? !signed && value <= 0 : exceeds(min, value)) {
-    const error = max === undefined ? refuse(min === 0 ? 'negative' : 'positive') : outside();
     // One more key may mend it, as when "0" becomes "0.2".
-    return { error: tooLow ? refuse(tooLow) : error, waitFor: value >= 0 ? 'pause' : undefined };
+    const waitFor = HALF_TYPED_ZERO.test(plainText(text)) ? 'leaving' : 'pause';
+    if (min !== undefined && max !== undefined) {
+      return new InputError(id, 'range', range(), waitFor);
+    }
+    const key = min === undefined ? 'positive' : min === 0 ? 'negative' : 'atLeast';
+    return new InputError(id, key, { min: atLeast(min ?? 0, quantity) }, waitFor);
   }
-  if (max !== undefined && exceeds(value, max)) {
-    return { error: outside() };
+  if (exceeds(value, max)) {
+    return min === undefined
+      ? new InputError(id, 'atMost', { max: atMost(max, quantity) })
+      : new InputError(id, 'range', range());
   }
-  return value >= below ? { error: refuse('below', { max: limit(below) }) } : undefined;
+  return value >= below ? new InputError(id, 'below', { max: amount(below, quantity) }) : undefined;
 }
 
-/** Gives the `text` that the field shows, with its `value` or its `error`. */
+function read(field, entry, display) {
+  const { quantity, min = -Infinity, max = Infinity } = field;
+  const typed = readText(field, entry.text ?? '', entry.unit, display.separator);
+  const exact = entry.value ?? typed.value;
+  if (exact === undefined) {
+    return { text: entry.text ?? '', error: typed.error };
+  }
+  const value = entry.estimate ? roundEstimate(exact, quantity, display.unit) : exact;
+  // Text that would now read as something else, after a change of unit or separator, gives way.
+  const asTyped =
+    same(typed.value, value) && (entry.unit === display.unit || !QUANTITIES[quantity].inchSize);
+  const text = asTyped ? entry.text : display.converted(value, quantity);
+  const error = rangeError(field, value, text);
+  return {
+    text,
+    asTyped,
+    reading:
+      asTyped && !typed.plain
+        ? display.exact(value, quantity) + display.suffix(quantity)
+        : undefined,
+    error,
+    // Float noise past a limit is accepted, but must not be stored.
+    value: error ? undefined : clamp(value, min, max),
+  };
+}
+
+const readings = new WeakMap();
+
+/** The `text` that a field shows, its `value` or `error`, and its `reading` if it is no plain number. */
 export function readEntry(field, entry, display) {
   if (!entry) {
     return { text: '' };
   }
-  const { quantity } = field;
-  const reading = read(field, entry.text ?? '', display.separator);
-  const readable = reading.number !== undefined;
-  if (entry.value === undefined && !readable) {
-    return { text: entry.text, ...reading };
+  const last = readings.get(entry);
+  if (last?.field !== field || last.display !== display) {
+    readings.set(entry, { field, display, reading: read(field, entry, display) });
   }
-  const value = entry.value ?? toMetric(reading.number, quantity, entry.unit);
-  const sameUnit = entry.unit === display.unit || !QUANTITIES[quantity].inchSize;
-  const text = readable && sameUnit ? entry.text : display.input(value, quantity);
-  const problem = rangeError(field, value, display);
-  if (!problem) {
-    return { text, value };
-  }
-  return { text, ...problem, ...(HALF_TYPED_ZERO.test(plainText(text)) && { waitFor: 'blur' }) };
+  return readings.get(entry).reading;
 }

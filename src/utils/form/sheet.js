@@ -1,67 +1,70 @@
 import { MAX_RESULT } from '../../constants/limits';
-import { writeProgram } from '../gcode/writeProgram';
-import { InputError, notice } from '../text/messages';
+import { writePrograms } from '../gcode/writePrograms';
+import { refuseIf } from '../text/messages';
 
-function showResult(id, { quantity, symbol }, { results, labels, names }, display) {
+function resultRow(id, declared, { results, labels, names }, display) {
+  const { quantity, symbol, group, minutesAndSeconds } = declared;
   const value = results[id];
   const label = display.t(`labels.${labels?.[id] ?? id}`);
   if (!quantity) {
-    return { id, label, symbol, value, suffix: '' };
+    return {
+      id,
+      label,
+      symbol,
+      group,
+      isText: true,
+      value: value.key ? display.message(value) : value,
+      suffix: '',
+    };
   }
-  if (!(Math.abs(value) < MAX_RESULT)) {
-    throw new InputError(undefined, 'resultTooLarge', { label });
-  }
+  refuseIf(!(Math.abs(value) < MAX_RESULT), undefined, 'resultTooLarge', { label });
   const name = names?.[id]?.[display.unit];
-  const suffix = display.suffix(quantity) + (name ? ` (${name})` : '');
-  return { id, label, symbol, value: display.number(value, quantity), suffix };
+  return {
+    id,
+    label,
+    symbol,
+    group,
+    value: display.number(value, quantity),
+    suffix: display.suffix(quantity) + (name ? ` (${display.withSeparator(name)})` : ''),
+    aside: minutesAndSeconds ? display.minutesAndSeconds(value) : undefined,
+  };
 }
 
-/**
- * Turns what a formula returned into the text that is shown and copied. Beside `results` and the
- * `headline` ids, a formula may return `labels` that rename results, `names` that follow a value in
- * each unit mode, `notices`, `programs`, a `table`, a `diagram`, a speed `range` and its `working`.
- */
-export function createSheet(calculator, outcome, { display, gcodeSystem }) {
-  const {
-    results,
-    headline,
-    notices = [],
-    programs = {},
-    table,
-    diagram,
-    range,
-    working,
-  } = outcome;
-  const rows = Object.entries(calculator.results)
-    .filter(([id]) => results[id] !== undefined)
-    .map(([id, declared]) => showResult(id, declared, outcome, display));
-  const written = Object.entries(programs)
-    .filter(([, blocks]) => blocks)
-    .map(([id, blocks]) => ({
-      id,
-      title: display.t(`programs.${id}`),
-      text: writeProgram(blocks, { unit: display.unit, system: gcodeSystem }),
-    }));
-  const tooLarge =
-    written.some(({ text }) => !text) && notice('wordTooLarge', undefined, 'caution');
+/** Turns an Outcome, and the cautions that its inputs raised, into the text that is shown and copied. */
+export function createSheet(calculator, outcome, inputCautions, { display, machine }) {
+  const rows = Object.keys(calculator.results)
+    .filter(id => outcome.results[id] !== undefined)
+    .map(id => resultRow(id, calculator.results[id], outcome, display));
+  const raised = [...(outcome.notices ?? []), ...inputCautions].filter(Boolean);
+  const notices = raised.filter(
+    ({ id }, index) => raised.findIndex(each => each.id === id) === index,
+  );
+  const cautions = notices.filter(({ tone }) => tone === 'caution');
+  const written = writePrograms(outcome.programs?.filter(Boolean) ?? [], {
+    control: machine.control,
+    unit: display.unit,
+    cautions: cautions.map(({ id }) => id),
+  });
   return {
     rows,
-    headline: headline.flatMap(id => rows.filter(row => row.id === id)),
-    notices: [...notices, tooLarge].filter(Boolean),
-    programs: written.filter(({ text }) => text),
-    table,
-    diagram,
-    range,
-    working,
+    headline: outcome.headline.flatMap(id => rows.filter(row => row.id === id)),
+    cautions,
+    notices: [...cautions, ...written.notices, ...notices.filter(({ tone }) => tone === 'note')],
+    programs: written.programs,
+    table: outcome.table,
+    chart: outcome.chart,
+    working: outcome.working,
   };
 }
 
 export const tableHeadings = ({ columns }, display) =>
   columns.map(({ id, quantity }) => {
     const unit = display.unitOf(quantity);
-    return display.t(`labels.${id}`) + (unit && ` (${unit})`);
+    return display.t(`columns.${id}`) + (unit && ` (${unit})`);
   });
 
 // Rows are formatted one at a time, as they scroll into view or are copied.
 export const tableCells = ({ columns, rows }, index, display) =>
-  columns.map(({ id, quantity }) => display.number(rows[index][id], quantity));
+  columns.map(({ id, quantity }) =>
+    rows[index][id] === undefined ? '' : display.number(rows[index][id], quantity),
+  );

@@ -1,43 +1,31 @@
 // A calculation as text, for the clipboard and for lists.
-import { optionLabel } from './readInputs';
+import { MAX_NAME_LENGTH } from '../../constants/limits';
+import { KINDS } from './kinds';
 import { tableCells, tableHeadings } from './sheet';
 
-export const fullName = (label, symbol) => (symbol ? `${label} ${symbol}` : label);
+export const labelWithSymbol = (label, symbol) => (symbol ? `${label} ${symbol}` : label);
 
-export const resultLine = ({ label, symbol, value, suffix }) =>
-  `${fullName(label, symbol)}: ${value}${suffix}`;
+export const partName = ({ row, label, input }) =>
+  row?.label ?? labelWithSymbol(label, input.symbol);
 
-export const lineOf = ({ rows }, wanted) =>
-  rows
-    .filter(({ id }) => id === wanted)
-    .map(resultLine)
-    .join('');
+export const resultLine = ({ label, symbol, value, suffix, aside }) =>
+  `${labelWithSymbol(label, symbol)}: ${value}${suffix}${aside ? ` (${aside})` : ''}`;
 
 /** Tabs, so that it pastes into a spreadsheet as columns. */
 export const tableLine = cells => cells.join('\t');
 
-/** The inputs that hold something, in the shape of result rows. */
-function inputRows(inputs, display) {
-  return inputs
-    .filter(({ value, option }) => value !== undefined && !option?.blank)
-    .map(({ input, label, option, text, defaultText }) => ({
-      input,
-      label,
-      symbol: input.symbol,
-      value: option ? optionLabel(input, option, display) : text.trim() || defaultText,
-      suffix: option ? '' : display.suffix(input.quantity),
-      stated: option ? input.kind === 'picker' || option.value !== input.default : text.trim(),
-    }));
-}
+const inputRows = (inputs, display) =>
+  inputs
+    .filter(({ input }) => !input.implied)
+    .flatMap(state => KINDS[state.input.kind].describe(state, display));
 
 export const programNote = ({ t }) => `${t('programNote')} ${t('programConventions')}`;
 
 export function copyAllText({ inputs, sheet }, display) {
   const { t } = display;
   const { rows, table, notices, programs } = sheet;
-  const given = inputRows(inputs, display).filter(({ input }) => !input.implied);
   return [
-    [t('name'), ...given.map(resultLine)],
+    [t('name'), ...inputRows(inputs, display).map(resultLine)],
     [t('calculator.results'), ...rows.map(resultLine)],
     table
       ? [
@@ -46,7 +34,7 @@ export function copyAllText({ inputs, sheet }, display) {
         ].map(tableLine)
       : [],
     notices.map(notice => display.message(notice)),
-    ...programs.map(({ title, text }) => [title, text]),
+    ...programs.map(({ id, text }) => [t(`programs.${id}`), text]),
     programs.length > 0 ? [programNote(display)] : [],
   ]
     .filter(lines => lines.length > 0)
@@ -56,21 +44,35 @@ export function copyAllText({ inputs, sheet }, display) {
 
 /** The symbol alone, unless it is an axis, which could be a start or an end. */
 export const shortName = ({ label, symbol }) =>
-  /^[XYZ]$/.test(symbol) ? fullName(label, symbol) : (symbol ?? label);
+  /^[XYZ]$/.test(symbol) ? labelWithSymbol(label, symbol) : (symbol ?? label);
 
-const short = row =>
-  row.input && row.input.kind !== 'field'
-    ? row.value
-    : `${shortName(row)} ${row.value}${row.suffix}`;
+const shortLine = row =>
+  row.selfExplaining ? row.value : `${shortName(row)} ${row.value}${row.suffix}`;
 
 /** The headline, or the first row while a partial result has none. */
 export const headlineTexts = ({ headline, rows }) =>
-  (headline.length > 0 ? headline : rows.slice(0, 1)).map(short);
+  (headline.length > 0 ? headline : rows.slice(0, 1)).map(shortLine);
 
 /** What the user stated, short enough for a list. */
-export const inputTexts = (inputs, display) =>
-  inputRows(inputs, display)
-    .filter(({ stated, input }) => stated && !input.implied)
-    .map(short);
+export const inputTexts = ({ inputs, outcome }, display, withUnits = true) => [
+  ...(outcome?.title ? [display.message(outcome.title)] : []),
+  ...inputRows(
+    inputs.filter(({ input }) => !input.machine),
+    display,
+  )
+    .filter(({ stated }) => stated)
+    .map(row => shortLine(withUnits ? row : { ...row, suffix: '' })),
+];
 
 export const summary = texts => texts.join(' · ');
+
+/** The calculator's name, and as many of the job's inputs as a name has room for. */
+export function suggestedName(evaluation, display) {
+  const tooLong = texts => [...summary(texts)].length > MAX_NAME_LENGTH;
+  const named = withUnits => [display.t('name'), ...inputTexts(evaluation, display, withUnits)];
+  const texts = named(!tooLong(named(true)));
+  while (tooLong(texts)) {
+    texts.pop();
+  }
+  return summary(texts);
+}

@@ -1,25 +1,53 @@
-// A program is a list of blocks, and a block a list of words: fixed text such as 'G00', or one of
-// these. Values are metric. `field` is the input to blame if the word would round to zero.
+import { WORD_PLACES } from '../../constants/quantities';
+import { formatNumber } from '../numbers/formatNumber';
+import { fromMetric } from '../numbers/units';
+import { InputError, note } from '../text/messages';
 
-export const axis = (letter, value, field) => ({ kind: 'axis', letter, value, field });
+const MOST_DIGITS = 8;
+const MOST_SPEED = 99999;
 
-export const point = (x, z) => [axis('X', x), axis('Z', z)];
+/** A program that a control cannot take. Its `notice` says why. */
+export class LeftOut extends Error {
+  constructor(reason, params) {
+    super(reason);
+    this.notice = note(reason, params);
+  }
+}
 
-/** G76's P and Q, which count 0.001 mm or 0.0001 in and take no point. */
-export const increments = (letter, value, field) => ({ kind: 'increments', letter, value, field });
+/** Writes metric values as words in `unit`. A value given with its `name` must not round to zero. */
+export function createWords(unit, blame = {}) {
+  function word(letter, number, places, most, name) {
+    const digits = formatNumber(number, 0, places);
+    // Without a point, a Fanuc control may read X40 as 0.040 mm.
+    const text = letter + digits + (places > 0 && !digits.includes('.') ? '.' : '');
+    if (name && digits === '0') {
+      throw new InputError(blame[name] ?? name, 'zeroWord', { word: text });
+    }
+    if (!(Math.abs(digits) <= most)) {
+      throw new LeftOut('wordTooLarge');
+    }
+    return text;
+  }
 
-export const feed = (value, field) => ({ kind: 'feed', letter: 'F', value, field });
+  const lengthIn = places => {
+    const most = (10 ** MOST_DIGITS - 1) / 10 ** places[unit];
+    return (letter, value, name) =>
+      word(letter, fromMetric(value, 'length', unit), places[unit], most, name);
+  };
+  const axis = lengthIn(WORD_PLACES.axis);
+  const [perRev, perMinute] = [lengthIn(WORD_PLACES.perRev), lengthIn(WORD_PLACES.perMinute)];
 
-export const rpm = (value, field) => ({ kind: 'rpm', letter: 'S', value, field });
-
-export const surfaceSpeed = (value, field) => ({ kind: 'surfaceSpeed', letter: 'S', value, field });
-
-// The codes that differ between G-code systems.
-export const CLAMP = { A: 'G50', B: 'G92' };
-export const PER_MINUTE = { A: 'G98', B: 'G94' };
-export const PER_REV = { A: 'G99', B: 'G95' };
-
-export const constantRpm = (value, field) => ['G97', rpm(value, field), 'M03'];
-
-/** For a contour, which takes its feed from the program that it is pasted into. */
-export const FEED_REMINDER = ['(SET SPEED AND FEED FIRST)'];
+  return {
+    axis,
+    point: ({ x, z }) => [x !== undefined && axis('X', x), z !== undefined && axis('Z', z)],
+    perRev: (value, name) => perRev('F', value, name),
+    perMinute: (value, name) => perMinute('F', value, name),
+    /** Counts 0.001 mm or 0.0001 in, and takes no point. */
+    increments(letter, value, name) {
+      const count = fromMetric(value, 'length', unit) * 10 ** WORD_PLACES.axis[unit];
+      return word(letter, count, 0, 10 ** MOST_DIGITS - 1, name);
+    },
+    rpm: (value, name) => word('S', value, 0, MOST_SPEED, name),
+    surfaceSpeed: (value, name) => word('S', fromMetric(value, 'speed', unit), 0, MOST_SPEED, name),
+  };
+}

@@ -1,7 +1,7 @@
 // Each solver gives a list of triangles. Sides a, b and c lie opposite angles A, B and C, in degrees.
-import { checkAgrees } from './spareValues';
-import { asin, atan2, cos, exceeds, same, sin, tan } from '../numbers/maths';
-import { amount, InputError } from '../text/messages';
+import { agrees, checkAgrees } from './spareValues';
+import { asin, atan2, cos, exceeds, sin, tan } from '../numbers/maths';
+import { atLeast, InputError } from '../text/messages';
 
 const triangle = (sideA, sideB, sideC, angleA, angleB, angleC) => ({
   sideA,
@@ -65,10 +65,11 @@ export function ssa({ sideA, sideB, angleA }) {
     throw new InputError('sideA', 'mustBeLongest');
   }
   const height = sideB * sin(angleA);
-  if (exceeds(height, sideA)) {
-    throw new InputError('sideA', 'cannotReach', { min: amount(height) });
+  // A side that is short by no more than a drawing's rounding just touches.
+  if (height > sideA && !agrees(sideA, height, 'length')) {
+    throw new InputError('sideA', 'cannotReach', { min: atLeast(height) });
   }
-  const touches = angleA < 90 && same(height, sideA);
+  const touches = angleA < 90 && !exceeds(sideA, height);
   const acute = touches ? 90 : asin(height / sideA);
   const anglesB = !touches && exceeds(sideB, sideA) ? [acute, 180 - acute] : [acute];
   return anglesB.flatMap(angleB => aas({ angleA, angleB, sideA }));

@@ -4,12 +4,15 @@ import { amount, InputError } from '../text/messages';
 const ALLOWED = {
   length: found => Math.min(0.013, 0.005 * found),
   angle: found => Math.min(0.0051, 0.005 * found),
-  ratio: found => 0.0005 * found,
+  taper: found => 0.0005 * found,
 };
+
+export const agrees = (typed, found, quantity) =>
+  !(Math.abs(typed - found) > ALLOWED[quantity](found));
 
 /** Refuses a value that was typed beyond those needed, if the others give something else. */
 export function checkAgrees(field, typed, found, quantity) {
-  if (Math.abs(typed - found) > ALLOWED[quantity](found)) {
+  if (!agrees(typed, found, quantity)) {
     throw new InputError(field, 'disagrees', { found: amount(found, quantity) });
   }
 }

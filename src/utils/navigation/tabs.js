@@ -3,15 +3,17 @@
 export const TABS = ['calculators', 'saved', 'history', 'settings'];
 
 const isOtherTab = ({ name }) => TABS.indexOf(name) > 0;
+const isCalculator = ({ name }) => name === 'calculator';
 
-export const activeTab = routes => routes.find(isOtherTab)?.name ?? TABS[0];
+/** A calculator belongs to the first tab, also if it was opened from Saved or History. */
+export const activeTab = routes =>
+  (!isCalculator(routes.at(-1)) && routes.find(isOtherTab)?.name) || TABS[0];
 
 /** The stack after a tap on `tab`. A tap on the active tab goes to its first screen. */
 export function routesForTab(routes, tab) {
   if (tab === activeTab(routes)) {
     return routes.slice(0, routes.findIndex(({ name }) => name === tab) + 1);
   }
-  const other = routes.findIndex(isOtherTab);
-  const firstTab = other < 0 ? routes : routes.slice(0, other);
+  const firstTab = [routes[0], ...routes.filter(isCalculator)];
   return tab === TABS[0] ? firstTab : [...firstTab, { name: tab }];
 }

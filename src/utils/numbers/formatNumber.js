@@ -16,3 +16,10 @@ export function placesFor(value, digits, places) {
   const needed = digits - 1 - Math.floor(Math.log10(Math.abs(value)));
   return Math.max(places, Math.min(needed, MAX_PLACES));
 }
+
+/** In degrees, minutes and seconds: 1°26′16″. */
+export function formatAngle(degrees) {
+  const seconds = roundWhole(degrees * 3600);
+  const twoDigits = value => String(Math.floor(value) % 60).padStart(2, '0');
+  return `${Math.floor(seconds / 3600)}°${twoDigits(seconds / 60)}′${twoDigits(seconds)}″`;
+}

@@ -20,3 +20,16 @@ export const clamp = (value, min, max) => Math.min(Math.max(value, min), max);
 
 /** Rounds half away from zero. The nudge lifts a half that float noise left just short. */
 export const roundWhole = value => Math.sign(value) * Math.floor(Math.abs(value) + 0.5 + 1e-6);
+
+const ROUNDINGS = {
+  nearest: roundWhole,
+  up: steps => Math.ceil(steps - 1e-6),
+  down: steps => Math.floor(steps + 1e-6),
+};
+
+/** To a multiple of `step`: the 'nearest' one, or the next one 'up' or 'down'. */
+export const roundTo = (value, step, rounding = 'nearest') =>
+  Number((ROUNDINGS[rounding](value / step) * step).toPrecision(14));
+
+export const roundToDigits = (value, digits, rounding) =>
+  value && roundTo(value, 10 ** (Math.floor(Math.log10(Math.abs(value))) + 1 - digits), rounding);

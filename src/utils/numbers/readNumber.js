@@ -1,84 +1,73 @@
 import { MAX_NUMBER, MAX_NUMBER_LENGTH, MIN_NUMBER } from '../../constants/limits';
+import { QUANTITIES } from '../../constants/quantities';
+import { refuseIf } from '../text/messages';
 import { plainText } from '../text/plainText';
+import { same } from './maths';
+import { refuseText, refuseUnfinished } from './readDigits';
+import { readExpression } from './readExpression';
+import { unitSize } from './units';
 
-const DECIMAL = /^(\d+[.,]?\d*|[.,]\d+)$/;
-const FRACTION = /^(?:(\d+)[ -]+)?(\d+) ?\/ ?(\d+)$/;
-const GROUPED = /^[1-9]\d{0,2}([, ])\d{3}(\1\d{3})*$/;
-const HALF_GROUPED = /^[1-9]\d{0,2}[, ]\d{1,2}$/;
-const GROUPED_OR_DECIMAL = /^[1-9]\d{0,2}[.,]\d{3}$/;
-const HALF_TYPED = /^([.,]?|\d+-|\d+[ -]\d+|(\d+[ -])?\d+\/)$/;
+const PLAIN_NUMBER = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 
-const refusal = (key, params, waitFor) => ({ error: { key: `errors.${key}`, params }, waitFor });
-
-function readFraction([, units, numerator, denominator]) {
-  if (Number(denominator) === 0) {
-    return refusal('zeroDenominator');
+/** The x of 1 : x, from "1:20", "1/20", "20", "5%" or "0.6:12". */
+function readTaper(text, options) {
+  const read = side => readExpression(side.trim(), options);
+  const joined = text.match(/^(.*?)(:|∶)(.*)$/) ?? text.match(/^(.*?)([/÷])(.*)$/);
+  const percent = text.match(/^(.*)%$/);
+  const [rise, run] = joined
+    ? [read(joined[1]), read(joined[3])]
+    : percent
+      ? [read(percent[1]), 100]
+      : [1, read(text)];
+  if (run === 0 && /[.,]/.test(text)) {
+    refuseUnfinished();
   }
-  // "1 3/1" is on its way to "1 3/16".
-  if (units && Number(numerator) >= Number(denominator)) {
-    return refusal('improperFraction', undefined, 'pause');
+  if (!(rise > 0 && run > 0)) {
+    refuseText('positive');
   }
-  return { number: Number(units ?? 0) + numerator / denominator };
-}
-
-function explain(text) {
-  const [stray] = text.match(/[^\d.,/ +-]+/) ?? [];
-  if (stray) {
-    return /^[\d.,]+e[+-]?\d+$/i.test(text) ? refusal('exponent') : refusal('stray', { stray });
+  if (rise > run && !/[:∶]/.test(text)) {
+    const tidy = number => {
+      const digits = String(Number(number.toPrecision(6)));
+      return options.separator === 'comma' ? digits.replace('.', ',') : digits;
+    };
+    refuseText('whichTaper', { slender: `1:${tidy(rise / run)}`, steep: `${tidy(rise / run)}:1` });
   }
-  if (HALF_TYPED.test(text) && !GROUPED.test(text)) {
-    return refusal('unfinished', undefined, 'blur');
-  }
-  if (/[.,].*[.,]/.test(text)) {
-    return refusal('twoSeparators');
-  }
-  return refusal(text.includes(' ') ? 'innerSpace' : 'notANumber');
-}
-
-function readUnsigned(text, { whole, separator }) {
-  if (whole && GROUPED.test(text)) {
-    return { number: Number(text.replace(/\D/g, '')) };
-  }
-  if (whole && HALF_GROUPED.test(text)) {
-    // "3,00" may be short of a digit, so it never reads as 3. "2,5" is simply not whole.
-    return refusal('whole', undefined, 'pause');
-  }
-  const number = Number(text.replace(',', '.'));
-  if (GROUPED_OR_DECIMAL.test(text) && (whole || (separator === 'point' && text.includes(',')))) {
-    return refusal('ambiguous', { grouped: text.replace(/\D/, ''), decimal: String(number) });
-  }
-  if (DECIMAL.test(text)) {
-    return { number };
-  }
-  const fraction = text.match(FRACTION);
-  return fraction ? readFraction(fraction) : explain(text);
+  return run / rise;
 }
 
 /**
- * Reads a number as people type it. Gives `{}` for no text, `{number}`, or `{error, waitFor}`.
- * Where more typing may mend the error, `waitFor` says when to show it: at a 'pause' or on 'blur'.
+ * Reads a number as people type it into a field of `quantity`, and throws an InputError if it cannot.
+ * Gives `{}` for no text, or the metric `value` and whether the text is a `plain` number.
  */
-export function readNumber(typed, { whole = false, separator = 'point' } = {}) {
-  if (typed.trim().length > MAX_NUMBER_LENGTH) {
-    return refusal('tooLong', { max: MAX_NUMBER_LENGTH });
-  }
+export function readNumber(typed, { quantity, unit, separator, marks = [] }) {
+  refuseIf(typed.length > MAX_NUMBER_LENGTH, undefined, 'tooLong', { max: MAX_NUMBER_LENGTH });
   const text = plainText(typed);
   if (text === '') {
     return {};
   }
-  const reading = readUnsigned(text.replace(/^[+-] ?/, ''), { whole, separator });
-  const { number } = reading;
-  if (number === undefined) {
-    return reading;
+  const { whole, sexagesimal, typed: units, marks: usualMarks = [] } = QUANTITIES[quantity];
+  const size = unitSize(quantity, unit);
+  const options = {
+    whole,
+    sexagesimal,
+    separator,
+    units,
+    unitSize: size,
+    marks: [...marks, ...usualMarks],
+  };
+  const value = (quantity === 'taper' ? readTaper : readExpression)(text, options);
+  const magnitude = Math.abs(value) / size;
+  refuseIf(magnitude > MAX_NUMBER, undefined, 'tooLarge');
+  if (whole && !same(value, Math.round(value))) {
+    refuseText('whole');
   }
-  if (number > MAX_NUMBER) {
-    return refusal('tooLarge');
+  // What is left of "0.3 − 0.1 − 0.2" is float noise.
+  const zero = magnitude < 1e-12 && !PLAIN_NUMBER.test(text);
+  if (!zero && magnitude > 0 && magnitude < MIN_NUMBER && !same(magnitude, MIN_NUMBER)) {
+    refuseText('tooSmall');
   }
-  if (whole && !Number.isInteger(number)) {
-    return refusal('whole');
-  }
-  if (number > 0 && number < MIN_NUMBER) {
-    return refusal('tooSmall');
-  }
-  return { number: text.startsWith('-') ? 0 - number : number };
+  return {
+    value: zero ? 0 : whole ? Math.round(value) : value,
+    plain: PLAIN_NUMBER.test(text) && !(whole && /,\d{3}$/.test(text)),
+  };
 }

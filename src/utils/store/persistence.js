@@ -1,11 +1,11 @@
-// Each change is queued, applied afresh to what storage holds, and only then written. So a value is
-// never replaced without having just been read, be it after a failed read or by a second browser tab.
+// Each change is queued, and applied afresh to what storage holds in the step that writes it. So a value
+// is never replaced without having just been read, be it after a failed read or by a second window.
 import { createAction } from '@reduxjs/toolkit';
-import { decode } from './decode';
+import { migrate, versionOf } from './migrations';
+import { parse, soundPart, VERSION } from './schema';
 import { status } from './status';
 import { USER_DATA } from './userData';
 
-const VERSION = '1';
 const KEYS = Object.keys(USER_DATA);
 const { damageBackedUp, problemEnded, problemFound } = status.actions;
 
@@ -15,98 +15,93 @@ export const load = createAction('storage/load');
 export const retry = createAction('storage/retry');
 
 const byKey = create => Object.fromEntries(KEYS.map(key => [key, create(key)]));
+const backup = (key, text) => ({ [`${key}.backup.${Date.now()}`]: text });
 
 /** With this middleware, dispatching a change gives a promise of whether it was stored. */
 export const persistence =
   storage =>
   ({ dispatch }) => {
     const unwritten = byKey(() => []);
-    const queues = {};
-    const backedUp = {};
+    const queues = byKey(() => Promise.resolve());
+    // The text last seen under each key, with its value, which saves checking it again.
+    const seen = {};
+    let upgrading;
 
-    function fail(key, problem) {
-      dispatch(problemFound({ key, problem }));
-      return false;
+    /** Writes all keys in one step, so that a failure leaves the old version whole. */
+    async function upgrade() {
+      let damaged = [];
+      await storage.update(['version', ...KEYS], texts => {
+        if (versionOf(texts.version) >= VERSION) {
+          return {};
+        }
+        const migrated = migrate(texts);
+        damaged = migrated.damaged;
+        return Object.assign(
+          { version: String(VERSION) },
+          ...Object.entries(migrated.values).map(([key, value]) => ({
+            [key]: JSON.stringify(value),
+          })),
+          ...damaged.map(key => backup(key, texts[key])),
+        );
+      });
+      damaged.forEach(key => dispatch(damageBackedUp(key)));
     }
 
-    async function read(key) {
-      let version, text;
-      try {
-        [version, text] = await Promise.all([storage.get('version'), storage.get(key)]);
-      } catch {
-        return fail(key, 'readFailed');
-      }
-      if (Number(version) > Number(VERSION)) {
-        return fail(key, 'newerVersion');
-      }
-      const { value: stored, damaged } = decode(key, text);
+    /** Shows what is stored with the waiting changes on top, and says what to write. */
+    function merge(key, text) {
+      const known = seen[key]?.text === text;
+      const stored = known ? seen[key] : soundPart(key, parse(text));
+      const damaged = stored.damaged && text !== null;
       const changes = unwritten[key].length;
       const value = unwritten[key].reduce(
-        (state, action) => USER_DATA[key].reducer(state, action),
-        stored,
+        (rows, action) => USER_DATA[key].reducer(rows, action),
+        stored.value,
       );
-      dispatch(keyRead({ key, value }));
-      return { version, text, damaged, changes, value };
-    }
-
-    async function backUp(key, text) {
-      if (backedUp[key] !== text) {
-        await storage.set(`${key}.backup.${Date.now()}`, text);
-        backedUp[key] = text;
-        dispatch(damageBackedUp(key));
+      if (!known) {
+        dispatch(keyRead({ key, value }));
       }
-    }
-
-    async function write(key, { version, text, damaged, value }) {
-      if (version !== VERSION) {
-        if (version !== null) {
-          await backUp('version', version);
-        }
-        await storage.set('version', VERSION);
-      }
-      if (damaged) {
-        await backUp(key, text);
-      }
-      await (value.length === 0 ? storage.remove(key) : storage.set(key, JSON.stringify(value)));
+      const written = damaged || changes > 0 ? JSON.stringify(value) : text;
+      const writes = written === text ? {} : { [key]: written, ...(damaged && backup(key, text)) };
+      return { changes, damaged, writes, now: { text: written, value } };
     }
 
     async function sync(key) {
-      const found = await read(key);
-      if (!found) {
+      let [problem, version, merged] = ['readFailed'];
+      try {
+        await storage.update(['version', key], texts => {
+          [problem, version] = ['writeFailed', versionOf(texts.version)];
+          merged = version === VERSION ? merge(key, texts[key]) : undefined;
+          return merged?.writes ?? {};
+        });
+        if (version < VERSION) {
+          problem = 'upgradeFailed';
+          await (upgrading ??= upgrade().finally(() => (upgrading = undefined)));
+          return sync(key);
+        }
+      } catch {
+        dispatch(problemFound({ key, problem }));
         return false;
       }
-      if (found.damaged || found.changes > 0) {
-        try {
-          await write(key, found);
-        } catch {
-          return fail(key, 'writeFailed');
-        }
-        unwritten[key].splice(0, found.changes);
+      if (!merged) {
+        dispatch(problemFound({ key, problem: 'newerVersion' }));
+        return false;
       }
+      seen[key] = merged.now;
+      unwritten[key].splice(0, merged.changes);
       dispatch(problemEnded(key));
+      if (merged.damaged) {
+        dispatch(damageBackedUp(key));
+      }
       return true;
     }
 
-    function enqueue(key) {
-      queues[key] = queues[key].then(() => sync(key));
-      return queues[key];
-    }
+    const enqueue = key => (queues[key] = queues[key].then(() => sync(key)));
 
-    function loadAll() {
-      const reads = byKey(read);
-      const allRead = Promise.all(Object.values(reads));
-      for (const key of KEYS) {
-        queues[key] = allRead.then(async () => (await reads[key]).damaged && sync(key));
-      }
-      return reads;
-    }
+    storage.onChangeElsewhere(keys => KEYS.filter(key => keys.includes(key)).forEach(enqueue));
 
     return next => action => {
-      if (load.match(action)) {
-        return loadAll();
-      }
-      if (retry.match(action)) {
-        return Promise.all(KEYS.map(enqueue));
+      if (load.match(action) || retry.match(action)) {
+        return byKey(enqueue);
       }
       const passedOn = next(action);
       const [key] = action.type.split('/');

@@ -3,7 +3,7 @@ import { createSlice } from '@reduxjs/toolkit';
 /** What the user is told. It is never stored. */
 export const status = createSlice({
   name: 'status',
-  // `problems` maps a stored key to 'readFailed', 'writeFailed' or 'newerVersion'.
+  // `problems` maps a stored key to 'readFailed', 'writeFailed', 'upgradeFailed' or 'newerVersion'.
   initialState: { toast: null, problems: {}, damaged: [] },
   reducers: {
     toasted(state, { payload: message }) {

@@ -5,16 +5,14 @@ import { MAX_HISTORY } from '../../constants/limits';
 import { DEFAULT_SETTINGS } from '../../constants/settings';
 
 const without = (rows, unwanted) => rows.filter(({ id }) => id !== unwanted);
-const removed = (rows, { payload: id }) => without(rows, id);
+const changed = (rows, { payload }) =>
+  rows.map(row => (row.id === payload.id ? { ...row, ...payload } : row));
+
+const valuesOnly = (_, part) => (part?.value === undefined ? part : part.value);
 
 /** Equal for "200" and "200.0", and across a unit switch. */
-const signature = ({ calcType, inputs: { choices, fields, material } }) =>
-  JSON.stringify([
-    calcType,
-    choices,
-    Object.entries(fields).map(([id, { value }]) => [id, value]),
-    material,
-  ]);
+const signature = ({ calcType, inputs: { choices, fields, lists } }) =>
+  JSON.stringify([calcType, choices, fields, lists], valuesOnly);
 
 export const settings = createSlice({
   name: 'settings',
@@ -22,14 +20,23 @@ export const settings = createSlice({
   reducers: { changed: (state, { payload }) => ({ ...state, ...payload }) },
 });
 
+export const lastInputs = createSlice({
+  name: 'lastInputs',
+  initialState: {},
+  reducers: {
+    kept: (forms, { payload: { id, form } }) => ({ ...forms, [id]: form }),
+    converted: (forms, { payload: unit }) =>
+      Object.fromEntries(Object.entries(forms).map(([id, form]) => [id, { ...form, unit }])),
+  },
+});
+
 export const saved = createSlice({
   name: 'saved',
   initialState: [],
   reducers: {
     added: (rows, { payload: row }) => [row, ...without(rows, row.id)],
-    renamed: (rows, { payload: { id, name, updatedAt } }) =>
-      rows.map(row => (row.id === id ? { ...row, name, updatedAt } : row)),
-    removed,
+    changed,
+    removed: (rows, { payload: id }) => without(rows, id),
   },
 });
 
@@ -53,7 +60,7 @@ export const materials = createSlice({
       rows.some(({ id }) => id === material.id)
         ? rows.map(row => (row.id === material.id ? material : row))
         : [...rows, material],
-    removed,
+    changed,
   },
 });
 
@@ -71,4 +78,4 @@ export const favorites = createSlice({
   },
 });
 
-export const USER_DATA = { settings, history, materials, favorites, saved };
+export const USER_DATA = { settings, lastInputs, materials, favorites, history, saved };

@@ -1,5 +1,6 @@
-import { QUANTITIES } from '../../constants/quantities';
-import { formatNumber, placesFor } from '../numbers/formatNumber';
+import { QUANTITIES, WORD_PLACES } from '../../constants/quantities';
+import { formatAngle, formatNumber, placesFor } from '../numbers/formatNumber';
+import { roundTo, roundToDigits } from '../numbers/maths';
 import { fromMetric } from '../numbers/units';
 
 const RESULT_DIGITS = 3;
@@ -7,22 +8,50 @@ const INPUT_DIGITS = 5;
 
 /** Turns metric values and messages into text, for one language, unit and number format. */
 export function createDisplay({ t, language, unit, decimals, separator }) {
-  const withSeparator = text => (separator === 'comma' ? text.replace('.', ',') : text);
+  const withSeparator = text => (separator === 'comma' ? text.replace(/\.(?=\d)/g, ',') : text);
 
-  function number(value, quantity) {
-    const { whole, places, significant, plusSign, fullTurn } = QUANTITIES[quantity];
-    const shown = fromMetric(value, quantity, unit);
-    const most = significant ? placesFor(shown, RESULT_DIGITS, decimals) : decimals;
-    const text = formatNumber(shown, ...(whole ? [0] : (places?.[unit] ?? [decimals, most])));
-    if (fullTurn && Number(text) === fullTurn) {
-      return number(0, quantity);
-    }
-    return withSeparator(plusSign && Number(text) > 0 ? `+${text}` : text);
+  /** A guide figure, which more digits would make look exact. */
+  function estimate(value, quantity) {
+    const shown = roundToDigits(fromMetric(value, quantity, unit), RESULT_DIGITS);
+    return withSeparator(formatNumber(shown, 0, placesFor(shown, RESULT_DIGITS, 0)));
   }
 
-  function precise(value, quantity, places) {
+  function resultPlaces(shown, { whole, places, significant, fewestPlaces, ...rest }) {
+    if (whole || places) {
+      return places?.[unit] ?? [0];
+    }
+    const fewest = Math.max(decimals, fewestPlaces?.[unit] ?? 0);
+    if (rest.exactAsWord) {
+      return [fewest, rest.wordPlaces[unit]];
+    }
+    return [fewest, significant ? placesFor(shown, RESULT_DIGITS, fewest) : fewest];
+  }
+
+  /** A result. */
+  function number(value, quantity) {
+    const rules = QUANTITIES[quantity];
+    if (rules.estimate) {
+      return estimate(value, quantity);
+    }
     const shown = fromMetric(value, quantity, unit);
-    return withSeparator(formatNumber(shown, places, placesFor(shown, INPUT_DIGITS, decimals)));
+    const text = formatNumber(shown, ...resultPlaces(shown, rules));
+    if (rules.fullTurn && Number(text) === rules.fullTurn) {
+      return number(0, quantity);
+    }
+    return withSeparator(rules.plusSign && Number(text) > 0 ? `+${text}` : text);
+  }
+
+  /** As a field would hold it: fine enough to type back in, and with `fewest` places at least. */
+  function exact(value, quantity, { fewest = 0, rounding } = {}) {
+    const { mm, exactAsWord, wordPlaces } = QUANTITIES[quantity];
+    // Release 0.1 could store an rpm with a fraction, and what is used must show.
+    const whole = QUANTITIES[quantity].whole && (rounding || Number.isInteger(value));
+    const shown = fromMetric(value, quantity, unit);
+    const asWord = exactAsWord ? wordPlaces[unit] : mm === 'mm' ? WORD_PLACES.axis[unit] : 0;
+    const most = whole ? 0 : placesFor(shown, INPUT_DIGITS, Math.max(asWord, fewest));
+    const rounded = rounding ? roundTo(shown, 10 ** -most, rounding) : shown;
+    const text = withSeparator(formatNumber(rounded, whole ? 0 : fewest, most));
+    return quantity === 'taper' ? `1:${text}` : text;
   }
 
   function unitOf(quantity) {
@@ -36,11 +65,22 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
     return name === '' || name === '°' ? name : ` ${name}`;
   }
 
-  const amount = (value, quantity) => number(value, quantity) + suffix(quantity);
+  function param(value) {
+    if (value?.key) {
+      return message(value);
+    }
+    if (!value?.quantity) {
+      return value;
+    }
+    const { quantity, bare, format = QUANTITIES[quantity].estimate ? 'estimate' : 'exact' } = value;
+    return (
+      { exact, estimate, number }[format](value.value, quantity, value) +
+      (bare ? '' : suffix(quantity))
+    );
+  }
 
-  function message({ key, params }, show = amount) {
-    const text = param => (param?.quantity ? show(param.value, param.quantity) : param);
-    const entries = params && Object.entries(params).map(([name, param]) => [name, text(param)]);
+  function message({ key, params }) {
+    const entries = params && Object.entries(params).map(([name, value]) => [name, param(value)]);
     return t(key, entries && Object.fromEntries(entries));
   }
 
@@ -49,20 +89,17 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
     language,
     unit,
     separator,
+    withSeparator,
     number,
+    exact,
+    estimate,
     unitOf,
     suffix,
-    amount,
     message,
-    /** A value put into a field by a conversion. */
-    input: (value, quantity) =>
-      QUANTITIES[quantity].whole ? number(value, quantity) : precise(value, quantity, decimals),
-    /** With no trailing zeros, for defaults, axes and working. */
-    brief: (value, quantity) => precise(value, quantity, 0),
-    /** A guide figure, which decimals would make look exact. */
-    rough: (value, quantity) => {
-      const shown = fromMetric(value, quantity, unit);
-      return withSeparator(formatNumber(shown, 0, placesFor(shown, RESULT_DIGITS, 0)));
-    },
+    amount: (value, quantity) => number(value, quantity) + suffix(quantity),
+    /** A value that a unit switch puts into a field. */
+    converted: (value, quantity) =>
+      exact(value, quantity, { fewest: QUANTITIES[quantity].mm === 'mm' ? decimals : 0 }),
+    minutesAndSeconds: formatAngle,
   };
 }

@@ -5,10 +5,18 @@
 export const plainText = text =>
   text
     .replace(/[\uFF01-\uFF5E]/g, character => character.normalize('NFKC'))
-    .replace(/[\u00BC-\u00BE\u2150-\u215E]/g, fraction => ` ${fraction.normalize('NFKC')}`)
+    .replace(/[\u2010-\u2014\u2212]/g, '-')
+    .replace(
+      /(?:(\d)-?)?([\u00BC-\u00BE\u2150-\u215E])/g,
+      (_, units, fraction) => (units ? `${units} ` : '') + fraction.normalize('NFKC'),
+    )
     .replace(/。/g, '.')
     .replace(/\u2044/g, '/')
-    .replace(/[\u2010-\u2014\u2212]/g, '-')
+    .replace(/[′’‘]/g, "'")
+    .replace(/[″”“]|''/g, '"')
+    .replace(/[º˚]/g, '°')
+    .replace(/[ø⌀∅φΦϕф]/g, 'Ø')
+    .replace(/μ/g, 'µ')
     .replace(/[\u200B\u200E\u200F\u202A-\u202E]/g, '')
     .replace(/\s+/g, ' ')
     .trim();

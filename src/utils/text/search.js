@@ -1,27 +1,44 @@
 import { plainText } from './plainText';
 
-// So "M20×2,5", "m20*2.5" and "M20 x 2.5" are one and the same.
+// So "M8×1,25", "m8*1.25" and "M8-1.25" are one and the same, as are "M6x1.0" and "M6x1".
 const fold = text =>
   plainText(text)
     .toLowerCase()
-    .replace(/(\d) ?[x×*] ?(?=\d|$)/g, '$1x')
-    .replace(/(\d),(?=\d)/g, '$1.');
+    .replace(/[#"ø]/g, '')
+    .replace(/(\d) ?[x×*-] ?(?=\d|$)/g, '$1-')
+    .replace(/(\d) (?=\d+\/)/g, '$1-')
+    .replace(/(\d),(?=\d|$)/g, '$1.')
+    .replace(/\.(\d*?)0*(?!\d)/g, (_, digits) => digits && `.${digits}`)
+    .trim();
+
+const unspaced = text => text.replace(/ /g, '');
 
 /**
- * Indexes `items` by `textOf`, and gives a function from a query to the items that hold each of its
- * words. Those that start with the query come first: "1/2" puts 1/2-13 before 1-1/2-6.
+ * Gives a function from a query to the `items` that it finds, by the list that `termsOf` gives for
+ * each. Exact matches come first, then terms that start with the query, then those with all its words.
  */
-export function createSearch(items, textOf) {
+export function createSearch(items, termsOf) {
   let index;
+  const indexed = item => {
+    const terms = termsOf(item).map(fold);
+    // A line break at each end of a term lets one `includes` find where a term starts or ends.
+    return { item, text: terms.join('\n'), terms: `\n${unspaced(terms.join('\n'))}\n` };
+  };
   return query => {
     const wanted = fold(query);
     if (wanted === '') {
       return items;
     }
-    index ??= items.map(item => ({ item, text: fold(textOf(item)) }));
-    const words = wanted.split(' ');
-    const found = index.filter(({ text }) => words.every(word => text.includes(word)));
-    const leads = ({ text }) => text.startsWith(wanted);
-    return [...found.filter(leads), ...found.filter(row => !leads(row))].map(({ item }) => item);
+    index ??= items.map(indexed);
+    const [words, start] = [wanted.split(' '), `\n${unspaced(wanted)}`];
+    const [exact, leading, others] = [[], [], []];
+    for (const { item, text, terms } of index) {
+      if (terms.includes(start)) {
+        (terms.includes(`${start}\n`) ? exact : leading).push(item);
+      } else if (words.every(word => text.includes(word))) {
+        others.push(item);
+      }
+    }
+    return [...exact, ...leading, ...others];
   };
 }

@@ -1,0 +1,2 @@
+/** On Android, a Modal's `onRequestClose` already answers Back. */
+export function useBackCloses() {}
