@@ -39,7 +39,7 @@ module.exports = [
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },
   {
-    files: ['**/*.mjs', '*.config.js', 'web/*.js', '**/*.web.js', 'bench/plain/*.jsx'],
+    files: ['**/*.mjs', '*.config.js', 'web/*.js', '**/*.web.js'],
     languageOptions: { globals: { ...globals.node, ...globals.browser } },
   },
 ];
