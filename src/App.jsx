@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { StatusBar, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { StatusBar } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { CrashScreen } from './screens/CrashScreen';
@@ -16,15 +15,13 @@ export default function App({ storage = deviceStorage }) {
     ready.then(() => setStarted(true));
   }, [ready]);
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <>
       <StatusBar barStyle="dark-content" />
       <SafeAreaProvider>
         <Provider store={store}>
           <ErrorBoundary FallbackComponent={CrashScreen}>{started && <Navigator />}</ErrorBoundary>
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ root: { flex: 1 } });

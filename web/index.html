@@ -8,20 +8,25 @@
     />
     <meta name="color-scheme" content="only light" />
     <title>Lathe Calc</title>
-    <link rel="icon" href="data:," />
+    <meta name="theme-color" content="#FFFFFF" />
+    <link rel="icon" href="/icon-192.png" />
+    <link rel="apple-touch-icon" href="/icon-192.png" />
+    <link rel="preload" as="font" crossorigin href="./fonts/IBMPlexSans-Regular.woff2" />
+    <link rel="preload" as="font" crossorigin href="./fonts/IBMPlexSans-SemiBold.woff2" />
+    <link rel="preload" as="font" crossorigin href="./fonts/IBMPlexMono-Medium.woff2" />
     <style>
       @font-face {
         font-family: IBMPlexSans-Regular;
-        src: url(../assets/fonts/IBMPlexSans-Regular.ttf);
+        src: url(./fonts/IBMPlexSans-Regular.woff2);
       }
       @font-face {
         font-family: IBMPlexSans-SemiBold;
         font-weight: 600;
-        src: url(../assets/fonts/IBMPlexSans-SemiBold.ttf);
+        src: url(./fonts/IBMPlexSans-SemiBold.woff2);
       }
       @font-face {
         font-family: IBMPlexMono-Medium;
-        src: url(../assets/fonts/IBMPlexMono-Medium.ttf);
+        src: url(./fonts/IBMPlexMono-Medium.woff2);
       }
       html,
       body,

@@ -1,19 +1,34 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { clamp } from '../utils/numbers/maths';
 
 // Of a digit in Plex Sans, and of any character in Plex Mono.
 const CHARACTER_EMS = 0.6;
 
-/**
- * The font size at which `length` characters fit the view that gets `onLayout`, less its `padding`.
- * A number with its last digits out of sight would read as another number.
- */
-export function useFittedFont(length, { min, max, padding }) {
+/** A number with its last digits out of sight would read as another number. */
+function fit(length, width, fontScale, { min, max, padding }) {
+  const ems = width > 0 ? (width - padding) / (CHARACTER_EMS * fontScale) : Infinity;
+  const fontSize = clamp(Math.floor(ems / length), min, max);
+  return { fontSize, columns: Math.floor(ems / fontSize) };
+}
+
+/** The font size at which `length` characters fit the view that gets `onLayout`, less its `padding`. */
+export function useFittedFont(length, limits) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const onLayout = useCallback(({ nativeEvent }) => setWidth(nativeEvent.layout.width), []);
-  const ems = width > 0 ? (width - padding) / (CHARACTER_EMS * fontScale) : Infinity;
-  const fontSize = clamp(Math.floor(ems / length), min, max);
-  return { fontSize, columns: Math.floor(ems / fontSize), onLayout };
+  return { ...fit(length, width, fontScale, limits), onLayout };
+}
+
+/** The same for a view that is measured only for text longer than `alwaysFits`, which most is not. */
+export function useMeasuredFont(viewRef, length, limits) {
+  const { fontScale, width: windowWidth } = useWindowDimensions();
+  const [width, setWidth] = useState(0);
+  const long = length > limits.alwaysFits;
+  useEffect(() => {
+    if (long) {
+      viewRef.current.measure((_, __, measured) => setWidth(measured));
+    }
+  }, [long, viewRef, windowWidth]);
+  return fit(length, long ? width : 0, fontScale, limits).fontSize;
 }

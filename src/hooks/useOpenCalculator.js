@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { findCalculator } from '../utils/calculators';
-import { storedForm } from '../utils/form/edits';
+import { findTile } from '../utils/calculators';
 import { useToast } from './useToast';
 
 /** Gives `open(calculatorId, row)`, where `row` is one from Saved or History, if any. */
@@ -10,11 +9,11 @@ export function useOpenCalculator() {
   const toast = useToast();
   return useCallback(
     (id, row) => {
-      if (!findCalculator(id)) {
+      if (!findTile(id)) {
         toast('needsNewerApp', true);
         return;
       }
-      const params = { id, form: row && storedForm(row), savedId: row?.name && row.id };
+      const params = { id, row };
       // One calculator is open at a time, so that two cannot disagree about the last inputs.
       const others = navigation.getState().routes.filter(({ name }) => name !== 'calculator');
       navigation.reset({

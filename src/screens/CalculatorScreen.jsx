@@ -7,23 +7,23 @@ import { FormProvider } from '../components/form/FormProvider';
 import { ActionsContext, useCalculatorActions } from '../hooks/useCalculatorActions';
 import { useOpenForm } from '../hooks/useOpenForm';
 import { findCalculator } from '../utils/calculators';
-import { emptyForm } from '../utils/form/edits';
+import { emptyForm, storedForm } from '../utils/form/edits';
 
 const GAUGES = { speedRange: SpeedRange };
 
-/** `params` has the calculator's `id`, and for a stored job its `form` and any `savedId`. */
+/** `params` has the calculator's `id`, and for a stored job its `row`. */
 export function CalculatorScreen({ route: { params } }) {
   const calculator = findCalculator(params.id);
-  const fromTile = !params.form;
+  const fromTile = !params.row;
   const open = useOpenForm(
     calculator,
     ({ lastInputs, settings }) =>
-      params.form ?? lastInputs[calculator.id] ?? emptyForm(settings.unit),
+      fromTile ? (lastInputs[calculator.id] ?? emptyForm(settings.unit)) : storedForm(params.row),
     { keepsInputs: true, opensKeypad: fromTile, followsUnit: fromTile },
   );
   const { session } = open;
   const [saving, setSaving] = useState(false);
-  const [savedId, setSavedId] = useState(params.savedId);
+  const [savedId, setSavedId] = useState(params.row?.name && params.row.id);
   const savedRow = useSelector(state => savedId && state.saved.find(({ id }) => id === savedId));
   const openSaveDialog = useCallback(() => {
     session.closeKeypad();

@@ -13,7 +13,7 @@ const NO_MATERIALS = [];
 
 const stateWith = settings => ({
   settings: { unit: 'mm', decimals: 3, control: 'fanucA', ...settings },
-  device: { language: 'en', separator: 'point' },
+  device: name => ({ language: 'en', separator: 'point' })[name],
   materials: NO_MATERIALS,
 });
 

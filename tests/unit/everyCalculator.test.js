@@ -1,6 +1,6 @@
 // What must hold for all 13 calculators, in each of their modes.
 import fc from 'fast-check';
-import { CALCULATORS } from '../../src/utils/calculators';
+import { findCalculator, TILES } from '../../src/utils/calculators';
 import { storedForm } from '../../src/utils/form/edits';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { CALCULATOR_KEYS, FORM_KEYS, INPUT_KEYS, OUTCOME_KEYS } from '../../src/utils/form/shapes';
@@ -93,82 +93,79 @@ const anyText = fc.oneof(
   { weight: 1, arbitrary: fc.constantFrom(...ODD_TEXTS) },
 );
 
-describe.each(CALCULATORS.map(calculator => [calculator.id, calculator]))(
-  '%s',
-  (id, calculator) => {
-    test('declares nothing unknown', () => {
-      const inputs = calculator.inputs.flatMap(input => [input, ...(input.columns ?? [])]);
-      expect([
-        ...unknownKeys(calculator, CALCULATOR_KEYS),
-        ...inputs.flatMap(input => unknownKeys(input, INPUT_KEYS)),
-      ]).toEqual([]);
-    });
+describe.each(TILES.map(({ id }) => [id, findCalculator(id)]))('%s', (id, calculator) => {
+  test('declares nothing unknown', () => {
+    const inputs = calculator.inputs.flatMap(input => [input, ...(input.columns ?? [])]);
+    expect([
+      ...unknownKeys(calculator, CALCULATOR_KEYS),
+      ...inputs.flatMap(input => unknownKeys(input, INPUT_KEYS)),
+    ]).toEqual([]);
+  });
 
-    test('odd text in any one field gives a finite result or a message', () => {
-      for (const language of ['en', 'zh']) {
-        for (const part of job(id)
-          .evaluation()
-          .parts.filter(({ path }) => path)) {
-          for (const text of ODD_TEXTS) {
-            const calculation = job(id, { language });
-            calculation.session.type(part.id, text);
-            expectSound(calculation);
-          }
+  test('odd text in any one field gives a finite result or a message', () => {
+    for (const language of ['en', 'zh']) {
+      for (const part of job(id)
+        .evaluation()
+        .parts.filter(({ path }) => path)) {
+        for (const text of ODD_TEXTS) {
+          const calculation = job(id, { language });
+          calculation.session.type(part.id, text);
+          expectSound(calculation);
         }
       }
-    });
+    }
+  });
 
-    test('so does any mix of modes and texts, and each result can be stored', () => {
-      const edits = fc.array(fc.tuple(fc.nat(400), fc.nat(400), anyText), {
-        minLength: 16,
-        maxLength: 16,
-      });
-      fc.assert(
-        fc.property(edits, anyUnit, anyControl, (given, unit, control) => {
-          const calculation = job(id, { control, power: 5.5 });
-          const { session, evaluation } = calculation;
-          session.setUnit(unit);
-          for (const [which, pick, typed] of given) {
-            const parts = evaluation().parts.filter(({ rows }) => !rows);
-            const { id: partId, options } = parts[which % parts.length];
-            if (options) {
-              session.choose(partId, options[pick % options.length]);
-            } else {
-              session.type(partId, typed);
-            }
-            expectSound(calculation);
-            expectStoredWhole(calculation);
+  test('so does any mix of modes and texts, and each result can be stored', () => {
+    const edits = fc.array(fc.tuple(fc.nat(400), fc.nat(400), anyText), {
+      minLength: 16,
+      maxLength: 16,
+    });
+    fc.assert(
+      fc.property(edits, anyUnit, anyControl, (given, unit, control) => {
+        const calculation = job(id, { control, power: 5.5 });
+        const { session, evaluation } = calculation;
+        session.setUnit(unit);
+        for (const [which, pick, typed] of given) {
+          const parts = evaluation().parts.filter(({ rows }) => !rows);
+          const { id: partId, options } = parts[which % parts.length];
+          if (options) {
+            session.choose(partId, options[pick % options.length]);
+          } else {
+            session.type(partId, typed);
           }
-        }),
-        { numRuns: Number(process.env.RUNS ?? 50) },
-      );
-    });
+          expectSound(calculation);
+          expectStoredWhole(calculation);
+        }
+      }),
+      { numRuns: Number(process.env.RUNS ?? 50) },
+    );
+  });
 
-    test('unit switches move no typed value, and bring back what was typed', () => {
-      fc.assert(
-        fc.property(fc.array(anyUnit, { minLength: 1, maxLength: 12 }), units => {
-          const { session, evaluation } = job(id);
-          const shown = () => copyAllText(evaluation(), session.current().display);
-          const typed = () => Object.keys(JOBS[id].fields).map(name => evaluation().values[name]);
-          const [values, text] = [typed(), shown()];
-          units.forEach(session.setUnit);
-          expect(typed()).toEqual(values);
-          session.setUnit('mm');
-          expect(shown()).toBe(text);
-        }),
-        { numRuns: 15 },
-      );
-    });
+  test('unit switches move no typed value, and bring back what was typed', () => {
+    fc.assert(
+      fc.property(fc.array(anyUnit, { minLength: 1, maxLength: 12 }), units => {
+        const { session, evaluation } = job(id);
+        const shown = () => copyAllText(evaluation(), session.current().display);
+        const typed = () => Object.keys(JOBS[id].fields).map(name => evaluation().values[name]);
+        const [values, text] = [typed(), shown()];
+        units.forEach(session.setUnit);
+        expect(typed()).toEqual(values);
+        session.setUnit('mm');
+        expect(shown()).toBe(text);
+      }),
+      { numRuns: 15 },
+    );
+  });
 
-    test('under the comma setting, a copy has no decimal point outside its programs', () => {
-      const { session, evaluation } = job(id, { separator: 'comma' });
-      const text = evaluation().sheet
-        ? copyAllText(
-            { ...evaluation(), sheet: { ...evaluation().sheet, programs: [] } },
-            session.current().display,
-          )
-        : evaluation().prompt;
-      expect(text).not.toMatch(/\d\.\d/);
-    });
-  },
-);
+  test('under the comma setting, a copy has no decimal point outside its programs', () => {
+    const { session, evaluation } = job(id, { separator: 'comma' });
+    const text = evaluation().sheet
+      ? copyAllText(
+          { ...evaluation(), sheet: { ...evaluation().sheet, programs: [] } },
+          session.current().display,
+        )
+      : evaluation().prompt;
+    expect(text).not.toMatch(/\d\.\d/);
+  });
+});

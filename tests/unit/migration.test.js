@@ -13,7 +13,7 @@ const migrated = stored =>
   );
 
 function opened(row, { settings, materials = [] }) {
-  const state = { settings, materials, device: { language: 'en' } };
+  const state = { settings, materials, device: () => 'en' };
   return evaluate(
     findCalculator(row.calcType),
     storedForm(row),

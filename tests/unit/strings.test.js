@@ -1,6 +1,6 @@
 import en from '../../src/constants/strings/app.en';
 import zh from '../../src/constants/strings/app.zh';
-import { CALCULATORS } from '../../src/utils/calculators';
+import { TILES } from '../../src/utils/calculators';
 
 /** Each key, with the placeholders in its text. */
 const outline = (strings, path = '') =>
@@ -12,7 +12,7 @@ const outline = (strings, path = '') =>
     )
     .sort();
 
-test.each([['app', { en, zh }], ...CALCULATORS.map(({ id, strings }) => [id, strings])])(
+test.each([['app', { en, zh }], ...TILES.map(({ id, strings }) => [id, strings])])(
   '%s has the same keys and placeholders in both languages',
   (_, strings) => {
     expect(outline(strings.zh)).toEqual(outline(strings.en));

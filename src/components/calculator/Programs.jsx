@@ -6,7 +6,7 @@ import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { useActions } from '../../hooks/useCalculatorActions';
 import { useFittedFont } from '../../hooks/useFittedFont';
 import { programNote } from '../../utils/form/text';
-import { routesForTab } from '../../utils/navigation/tabs';
+import { showTab } from '../../utils/navigation/tabs';
 import { Button } from '../ui/Button';
 import { ChevronRight, Copy } from '../ui/icons';
 import { Touch } from '../ui/Touch';
@@ -91,13 +91,14 @@ function ControlLink() {
     control: state.evaluation.context.machine.control,
   }));
   const { t } = display;
-  function openSettings() {
-    const routes = routesForTab(navigation.getState().routes, 'settings');
-    navigation.reset({ index: routes.length - 1, routes });
-  }
   return (
     <View>
-      <Touch testID="open-control" namedByText onPress={openSettings} style={styles.link}>
+      <Touch
+        testID="open-control"
+        namedByText
+        onPress={() => showTab(navigation, 'settings')}
+        style={styles.link}
+      >
         <Text style={styles.control}>
           {t('calculator.control', { name: t(`controls.${control}`) })}
         </Text>

@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { labelWithSymbol, resultLine } from '../../utils/form/text';
 import { Button } from '../ui/Button';
 import { Copy } from '../ui/icons';
+import { Isolated } from '../ui/Isolated';
 import { CopyLine } from './CopyLine';
 import { CautionTab, MessageApart } from './ReadoutMessages';
 import { ResultValue, rowOf } from './ResultValue';
@@ -63,12 +64,14 @@ function Headlines({ inRow, onPress }) {
       accessibilityHint={t('calculator.showResults')}
       textOf={headlineLines}
       onPress={onPress}
-      style={[styles.headlines, inRow && styles.inRow]}
+      style={styles.target}
     >
-      {ids.length === 0 && <Prompt />}
-      {ids.map(id => (
-        <Headline key={id} id={id} alone={ids.length === 1} />
-      ))}
+      <Isolated style={styles.target} contentStyle={[styles.headlines, inRow && styles.inRow]}>
+        {ids.length === 0 && <Prompt />}
+        {ids.map(id => (
+          <Headline key={id} id={id} alone={ids.length === 1} />
+        ))}
+      </Isolated>
     </CopyLine>
   );
 }
@@ -144,7 +147,8 @@ const styles = StyleSheet.create({
   },
   row: { flexDirection: 'row', alignItems: 'center', gap: 6, minHeight: 78 },
   lowRow: { minHeight: 64 },
-  headlines: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  target: { flex: 1, alignSelf: 'stretch' },
+  headlines: { justifyContent: 'center' },
   inRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,9 +1,10 @@
-import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
-import { colors, space, type, unitType } from '../../constants/theme';
+import { Fragment, memo } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { colors, size, space, type, unitType } from '../../constants/theme';
 import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { resultLine } from '../../utils/form/text';
 import { Card } from '../ui/Card';
+import { Isolated } from '../ui/Isolated';
 import { Notice } from '../ui/Notice';
 import { CopyLine } from './CopyLine';
 import { ResultValue, rowOf } from './ResultValue';
@@ -28,6 +29,9 @@ function selectRow({ lastSheet, display }, id) {
 
 const ResultRow = memo(function ResultRow({ id }) {
   const { label, symbol, isText, hasAside, heading } = useFormValue(state => selectRow(state, id));
+  const { fontScale } = useWindowDimensions();
+  // Words may wrap, so their row takes its height from them.
+  const Box = isText ? Fragment : Isolated;
   return (
     <>
       {heading ? (
@@ -38,20 +42,27 @@ const ResultRow = memo(function ResultRow({ id }) {
       <CopyLine
         testID={`line-${id}`}
         textOf={sheet => rowOf(sheet, id) && resultLine(rowOf(sheet, id))}
-        style={styles.row}
+        style={isText ? [styles.ruled, styles.row] : styles.ruled}
       >
-        <Text style={styles.label}>
-          {label}
-          {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
-        </Text>
-        <View style={styles.values}>
-          <ResultValue
-            id={id}
-            style={isText ? styles.words : styles.value}
-            unitStyle={styles.unit}
-          />
-          {hasAside && <Aside id={id} />}
-        </View>
+        <Box
+          {...(!isText && {
+            style: { height: (hasAside ? size.field : size.target) * fontScale },
+            contentStyle: styles.row,
+          })}
+        >
+          <Text style={styles.label}>
+            {label}
+            {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
+          </Text>
+          <View style={styles.values}>
+            <ResultValue
+              id={id}
+              style={isText ? styles.words : styles.value}
+              unitStyle={styles.unit}
+            />
+            {hasAside && <Aside id={id} />}
+          </View>
+        </Box>
       </CopyLine>
     </>
   );
@@ -87,8 +98,8 @@ export function ResultCard() {
 const ruled = { paddingHorizontal: space.md, borderTopWidth: 1, borderColor: colors.divider };
 
 const styles = StyleSheet.create({
+  ruled,
   row: {
-    ...ruled,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,

@@ -1,4 +1,4 @@
-import { memo, useCallback, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, useCallback, useDeferredValue, useImperativeHandle, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { SourceContext, useFormValue } from '../../hooks/formContext';
@@ -36,6 +36,11 @@ function Stack({ index, children }) {
 
 const AboveTable = memo(function AboveTable({ withForm }) {
   const pane = usePane();
+  // A form that opens with its keypad is drawn first, and what lies below it in the next frame.
+  const resultsDue = useDeferredValue(
+    true,
+    !withForm || pane.session.current().activeId === undefined,
+  );
   return (
     <View ref={pane.contentRef} collapsable={false} style={styles.sides}>
       <View testID="form" onLayout={pane.section(INPUTS).onLayout} style={styles.stack}>
@@ -47,21 +52,26 @@ const AboveTable = memo(function AboveTable({ withForm }) {
           </SourceContext>
         )}
       </View>
-      <Stack index={RESULTS}>
-        <ResultCard />
-      </Stack>
-      <Stack index={NOTICES}>
-        <Notices />
-      </Stack>
-      <Stack index={PROGRAMS}>
-        <Programs />
-      </Stack>
-      <Stack index={CHART}>
-        <Chart />
-      </Stack>
-      <Section index={TABLE_HEAD}>
-        <TableHead />
-      </Section>
+      {resultsDue && (
+        <>
+          {' '}
+          <Stack index={RESULTS}>
+            <ResultCard />
+          </Stack>
+          <Stack index={NOTICES}>
+            <Notices />
+          </Stack>
+          <Stack index={PROGRAMS}>
+            <Programs />
+          </Stack>
+          <Stack index={CHART}>
+            <Chart />
+          </Stack>
+          <Section index={TABLE_HEAD}>
+            <TableHead />
+          </Section>
+        </>
+      )}
     </View>
   );
 });

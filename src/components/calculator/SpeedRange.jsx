@@ -2,6 +2,7 @@ import { StyleSheet, Text, View } from 'react-native';
 import { colors, space, type } from '../../constants/theme';
 import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { clamp } from '../../utils/numbers/maths';
+import { Isolated } from '../ui/Isolated';
 import { speedRangeText } from '../../utils/machining/materials';
 
 // The range takes the middle half of the bar, and what lies outside it the two ends.
@@ -28,7 +29,7 @@ function RealSpeed() {
   const { t, estimate } = useFormDisplay();
   const { vc, outside } = useFormValue(selectSpeed);
   return (
-    <Text style={[styles.now, outside && styles.outside]}>
+    <Text maxFontSizeMultiplier={1.1} style={[styles.now, outside && styles.outside]}>
       {vc ? t('calculator.rangeNow', { vc: estimate(vc, 'speed') }) : ''}
     </Text>
   );
@@ -37,7 +38,10 @@ function RealSpeed() {
 function Marker({ material }) {
   const { vc } = useFormValue(selectSpeed);
   return vc ? (
-    <View testID="speed-marker" style={[styles.marker, { left: `${position(material, vc)}%` }]} />
+    <View
+      testID="speed-marker"
+      style={[styles.marker, { left: `${0.985 * position(material, vc)}%` }]}
+    />
   ) : null;
 }
 
@@ -55,11 +59,15 @@ export function SpeedRange({ option }) {
         <Text style={styles.caption}>
           {material.tool ? `${range} · ${display.t(`tools.${material.tool}`)}` : range}
         </Text>
-        <RealSpeed />
+        <Isolated style={styles.speed}>
+          <RealSpeed />
+        </Isolated>
       </View>
       <View aria-hidden style={styles.track}>
         <View style={styles.band} />
-        <Marker material={material} />
+        <Isolated style={styles.markerRoom}>
+          <Marker material={material} />
+        </Isolated>
       </View>
     </View>
   );
@@ -70,7 +78,9 @@ const styles = StyleSheet.create({
   texts: { flexDirection: 'row', justifyContent: 'space-between', gap: space.sm },
   caption: { ...type.caption, flex: 1 },
   // Its room is kept, so that a key moves nothing.
-  now: { ...type.strongCaption, minWidth: 76, textAlign: 'right' },
+  now: { ...type.strongCaption, textAlign: 'right' },
+  speed: { width: 84, height: 18 },
+  markerRoom: { position: 'absolute', left: -2, right: -2, top: -5, height: 18 },
   outside: { color: colors.error },
   track: { height: 8, backgroundColor: colors.divider, marginHorizontal: 2 },
   band: {
@@ -81,10 +91,8 @@ const styles = StyleSheet.create({
   },
   marker: {
     position: 'absolute',
-    top: -5,
     width: 4,
     height: 18,
-    marginLeft: -2,
     backgroundColor: colors.text,
   },
 });

@@ -2,16 +2,17 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, Text, TextInput, View } from 'react-native';
 import { colors, fontSize, size, space, type } from '../../constants/theme';
 import { useFormDisplay, useFormValue, useSession } from '../../hooks/formContext';
-import { useFittedFont } from '../../hooks/useFittedFont';
+import { useMeasuredFont } from '../../hooks/useFittedFont';
 import { usePane } from '../../hooks/useScrollPane';
 import { dueError } from '../../utils/form/activeField';
 import { noteTap } from '../../utils/navigation/tapShield';
 import { placeCaret, selectAll, tapProps } from '../../utils/platform/selectText';
 import { FieldBox, FieldLabel } from '../ui/FieldFrame';
 import { keepFocus, Touch } from '../ui/Touch';
+import { Isolated } from '../ui/Isolated';
 import { PartError } from './PartError';
 
-const FIT = { min: fontSize.smallCode, max: fontSize.input, padding: space.md };
+const FIT = { min: fontSize.smallCode, max: fontSize.input, padding: space.md, alwaysFits: 5 };
 
 function selectText({ evaluation, display, activeId, replacing, keyed }, id) {
   const { text = '', fallback, optional, repeats, input } = evaluation.partsById.get(id) ?? {};
@@ -35,7 +36,7 @@ const FieldText = memo(function FieldText({ id, name, invalid }) {
   const { text, defaultText, hint, active, replacing, keyed } = useFormValue(state =>
     selectText(state, id),
   );
-  const fitted = useFittedFont(text.length || (defaultText?.length ?? 0), FIT);
+  const fitted = useMeasuredFont(box, text.length || (defaultText?.length ?? 0), FIT);
 
   useEffect(() => {
     const input = box.current;
@@ -83,11 +84,10 @@ const FieldText = memo(function FieldText({ id, name, invalid }) {
       autoComplete="off"
       autoCorrect={false}
       disableFullscreenUI
-      onLayout={fitted.onLayout}
       style={[
         styles.input,
         text === '' && !defaultText && styles.empty,
-        fitted.fontSize < FIT.max && { fontSize: fitted.fontSize },
+        fitted < FIT.max && { fontSize: fitted },
       ]}
     />
   );
@@ -183,7 +183,9 @@ export const NumberField = memo(function NumberField({ id }) {
     <View ref={frame} collapsable={false}>
       <FieldLabel label={label} symbol={symbol} />
       <FieldBox focused={active} invalid={invalid}>
-        <FieldText id={id} name={name} invalid={invalid} />
+        <Isolated style={styles.text}>
+          <FieldText id={id} name={name} invalid={invalid} />
+        </Isolated>
         {signed ? <SignButton {...{ id, label, unit }} /> : <Unit id={id} unit={unit} />}
         <Reading id={id} />
       </FieldBox>
@@ -193,11 +195,10 @@ export const NumberField = memo(function NumberField({ id }) {
 });
 
 const styles = StyleSheet.create({
+  text: { flex: 1, height: size.field },
   input: {
     ...type.input,
     flex: 1,
-    minWidth: 0,
-    minHeight: size.field,
     paddingLeft: space.md,
     paddingRight: 0,
     paddingVertical: 0,

@@ -1,35 +1,50 @@
-import { memo, useCallback, useMemo, useState } from 'react';
-import { FlatList, StyleSheet, Text, View } from 'react-native';
+import { memo, useCallback, useMemo, useRef, useState } from 'react';
+import { FlatList, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useFormValue, useSession } from '../../hooks/formContext';
 import { optionLabel } from '../../utils/form/kinds/choice';
 import { createSearch } from '../../utils/text/search';
 import { IconButton } from '../ui/Button';
-import { Check, Search, X } from '../ui/icons';
-import { EmptyState, ListRow } from '../ui/ListRow';
+import { Search, X } from '../ui/icons';
+import { EmptyState } from '../ui/ListRow';
+import { Isolated } from '../ui/Isolated';
 import { Overlay } from '../ui/Overlay';
 import { SearchField } from '../ui/TextField';
+import { Touch } from '../ui/Touch';
 
-const Option = memo(function Option({ input, option, selected, display, onPick }) {
+const OptionText = memo(function OptionText({ style, text }) {
   return (
-    <ListRow
+    <Text numberOfLines={1} style={style}>
+      {text}
+    </Text>
+  );
+});
+
+/** Kept flat and of one height, since each key of a search rewrites every row on show. */
+const Option = memo(function Option({ input, option, selected, display, height, onPick }) {
+  const detail = option.detail?.(display);
+  return (
+    <Touch
       testID={`choice-${input.id}-${option.value}`}
-      title={optionLabel(input, option, display)}
-      detail={option.detail?.(display)}
-      selected={selected}
+      namedByText
       role="radio"
       aria-checked={selected}
-      mark={selected && <Check aria-hidden size={size.icon} color={colors.accent} />}
       onPress={() => onPick(option)}
-    />
+      style={[styles.option, selected && styles.selected, { height }]}
+    >
+      <OptionText style={styles.name} text={optionLabel(input, option, display)} />
+      {detail && <OptionText style={styles.detail} text={detail} />}
+    </Touch>
   );
 });
 
 function Matches({ id, input, options, option, display, onClose }) {
   const session = useSession();
   const [query, setQuery] = useState('');
-  const [latest] = useState({});
-  latest.query = query;
+  const height = size.field * useWindowDimensions().fontScale;
+  // A row must not render again only because the query has changed.
+  const latestQuery = useRef();
+  latestQuery.current = query;
   const search = useMemo(() => {
     const offered = options.filter(({ retired }) => !retired);
     const own = createSearch(offered, each => [
@@ -45,9 +60,9 @@ function Matches({ id, input, options, option, display, onClose }) {
   const onPick = useCallback(
     picked => {
       onClose();
-      session.choose(id, picked, latest.query);
+      session.choose(id, picked, latestQuery.current);
     },
-    [session, id, latest, onClose],
+    [session, id, onClose],
   );
   return (
     <>
@@ -59,17 +74,25 @@ function Matches({ id, input, options, option, display, onClose }) {
           onChangeText={setQuery}
         />
       </View>
-      <FlatList
-        data={search(query)}
-        // By position, so that a search rewrites rows rather than building new ones.
-        keyExtractor={(_, index) => String(index)}
-        keyboardShouldPersistTaps="handled"
-        windowSize={3}
-        ListEmptyComponent={<EmptyState icon={Search} text={display.t('noMatch')} />}
-        renderItem={({ item }) => (
-          <Option {...{ input, display, onPick }} option={item} selected={item === option} />
-        )}
-      />
+      <Isolated style={styles.list}>
+        <FlatList
+          data={search(query)}
+          // By position, so that a search rewrites rows rather than building new ones.
+          keyExtractor={(_, index) => String(index)}
+          keyboardShouldPersistTaps="handled"
+          windowSize={1.5}
+          initialNumToRender={12}
+          getItemLayout={(_, index) => ({ index, length: height, offset: index * height })}
+          ListEmptyComponent={<EmptyState icon={Search} text={display.t('noMatch')} />}
+          renderItem={({ item }) => (
+            <Option
+              {...{ input, display, height, onPick }}
+              option={item}
+              selected={item === option}
+            />
+          )}
+        />
+      </Isolated>
     </>
   );
 }
@@ -100,6 +123,21 @@ export function OptionList({ id, onClose }) {
 const styles = StyleSheet.create({
   top: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.lg, padding: space.xs },
   title: { ...type.title, flex: 1 },
+  option: {
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
+  selected: {
+    backgroundColor: colors.accentSurface,
+    borderLeftWidth: space.xs,
+    borderLeftColor: colors.accent,
+    paddingLeft: space.md,
+  },
+  name: type.strong,
+  detail: type.label,
+  list: { flex: 1 },
   search: {
     paddingHorizontal: space.md,
     paddingBottom: space.md,

@@ -1,14 +1,15 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { SafeAreaView, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, size } from '../../constants/theme';
+import { useBackCloses } from '../../hooks/useBackCloses';
 import { useKeyboardOpen } from '../../hooks/useKeyboardOpen';
 import { KeypadPresenceContext } from '../../hooks/useKeypadPresence';
 import { useShieldOnChange } from '../../hooks/useShieldOnChange';
 import { TapShield } from '../ui/TapShield';
 import { useLayout } from '../../hooks/useLayout';
 import { useLanguage } from '../../hooks/useText';
-import { activeTab, routesForTab } from '../../utils/navigation/tabs';
+import { activeTab, showTab } from '../../utils/navigation/tabs';
 import { StorageBanner } from './StorageBanner';
 import { TabRow } from './TabRow';
 import { Toast } from './Toast';
@@ -22,10 +23,8 @@ export function AppFrame({ state, navigation, children }) {
   const tabsFit =
     !keyboardOpen && (keypads === 0 || height - top - bottom >= size.tabsWithKeypadFrom);
   useShieldOnChange(state.routes.at(-1).key);
-  const selectTab = tab => {
-    const routes = routesForTab(state.routes, tab);
-    navigation.reset({ index: routes.length - 1, routes });
-  };
+  useBackCloses(() => navigation.goBack(), state.routes.length - 1);
+  const selectTab = useCallback(tab => showTab(navigation, tab), [navigation]);
   // Edge to edge, Android no longer resizes the window for the keyboard, so both phones pad.
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.frame}>

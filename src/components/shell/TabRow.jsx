@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, space, type } from '../../constants/theme';
 import { useT } from '../../hooks/useText';
@@ -7,7 +8,7 @@ import { Touch } from '../ui/Touch';
 
 const ICONS = { calculators: Calculator, saved: Bookmark, history: Clock, settings: Settings };
 
-export function TabRow({ active, upright, onSelect }) {
+export const TabRow = memo(function TabRow({ active, upright, onSelect }) {
   const t = useT();
   return (
     <View role="tablist" style={upright ? styles.rail : styles.row}>
@@ -34,7 +35,7 @@ export function TabRow({ active, upright, onSelect }) {
       })}
     </View>
   );
-}
+});
 
 const bar = { backgroundColor: colors.surface, borderColor: colors.divider };
 

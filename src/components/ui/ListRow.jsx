@@ -3,7 +3,7 @@ import { colors, size, space, type } from '../../constants/theme';
 import { Touch } from './Touch';
 
 /** A row of a list. `mark` stands inside its target and `action` beside it. With no `onPress` it is inert. */
-export function ListRow({ title, aside, value, detail, mark, action, selected, ...props }) {
+export function ListRow({ title, aside, value, detail, mark, action, ...props }) {
   const content = (
     <>
       <View style={styles.texts}>
@@ -22,7 +22,7 @@ export function ListRow({ title, aside, value, detail, mark, action, selected, .
     </>
   );
   return (
-    <View style={[styles.row, selected && styles.selected]}>
+    <View style={styles.row}>
       {props.onPress ? (
         <Touch
           {...props}
@@ -68,7 +68,6 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderColor: colors.divider,
   },
-  selected: { backgroundColor: colors.accentSurface },
   main: {
     flex: 1,
     minHeight: size.field,

@@ -6,6 +6,7 @@ import { selectAll } from '../../utils/platform/selectText';
 import { IconButton } from './Button';
 import { FieldBox, FieldError, FieldLabel } from './FieldFrame';
 import { Search, X } from './icons';
+import { Isolated } from './Isolated';
 
 function TextBox({ before, after, invalid, selects, onFocus, ...props }) {
   const box = useRef();
@@ -13,24 +14,26 @@ function TextBox({ before, after, invalid, selects, onFocus, ...props }) {
   return (
     <FieldBox focused={focused} invalid={invalid}>
       {before}
-      <TextInput
-        {...props}
-        autoComplete="off"
-        autoCorrect={false}
-        disableFullscreenUI
-        placeholderTextColor={colors.textPlaceholder}
-        ref={box}
-        onFocus={({ target }) => {
-          setFocused(true);
-          onFocus?.();
-          if (selects) {
-            // With autoFocus, a browser calls this before the ref is set.
-            selectAll(box.current ?? target, props.value.length);
-          }
-        }}
-        onBlur={() => setFocused(false)}
-        style={styles.input}
-      />
+      <Isolated style={styles.text}>
+        <TextInput
+          {...props}
+          autoComplete="off"
+          autoCorrect={false}
+          disableFullscreenUI
+          placeholderTextColor={colors.textPlaceholder}
+          ref={box}
+          onFocus={({ target }) => {
+            setFocused(true);
+            onFocus?.();
+            if (selects) {
+              // With autoFocus, a browser calls this before the ref is set.
+              selectAll(box.current ?? target, props.value.length);
+            }
+          }}
+          onBlur={() => setFocused(false)}
+          style={styles.input}
+        />
+      </Isolated>
       {after}
     </FieldBox>
   );
@@ -78,12 +81,11 @@ export function SearchField({ label, value, onChangeText, testID }) {
 }
 
 const styles = StyleSheet.create({
+  text: { flex: 1, height: size.field },
   input: {
     ...type.body,
     lineHeight: undefined,
     flex: 1,
-    minWidth: 0,
-    minHeight: size.field,
     paddingHorizontal: space.md,
   },
   icon: { paddingLeft: space.md },

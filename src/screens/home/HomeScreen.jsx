@@ -10,15 +10,14 @@ import { space, type } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
 import { useT } from '../../hooks/useText';
-import { CALCULATORS, findCalculator } from '../../utils/calculators';
-import { searchCalculators } from './searchCalculators';
+import { findTile, TILES } from '../../utils/calculators';
 
 function Pinned({ onOpen }) {
   const t = useT();
   const favorites = useSelector(state => state.favorites);
   const pinned = [...favorites]
     .sort((a, b) => a.position - b.position)
-    .flatMap(({ calcType }) => findCalculator(calcType) ?? []);
+    .flatMap(({ calcType }) => findTile(calcType) ?? []);
   return (
     pinned.length > 0 && (
       <View testID="favorites" style={styles.pinned}>
@@ -30,8 +29,8 @@ function Pinned({ onOpen }) {
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.pinned}
         >
-          {pinned.map(calculator => (
-            <PinnedTile key={calculator.id} calculator={calculator} onOpen={onOpen} />
+          {pinned.map(tile => (
+            <PinnedTile key={tile.id} id={tile.id} onOpen={onOpen} />
           ))}
         </ScrollView>
       </View>
@@ -53,7 +52,7 @@ export function HomeScreen() {
     },
     [openCalculator],
   );
-  const found = searchCalculators(query);
+  const found = query.trim() === '' ? TILES : require('./searchTiles').searchTiles(query);
   return (
     <>
       <Header title={t('appName')} />
@@ -66,14 +65,14 @@ export function HomeScreen() {
         />
         {query === '' && <Pinned onOpen={open} />}
         <View style={styles.grid}>
-          {found.map(calculator => {
-            const lead = calculator === CALCULATORS[0];
+          {found.map(tile => {
+            const lead = tile === TILES[0];
             return (
               <View
-                key={calculator.id}
+                key={tile.id}
                 style={[styles.cell, !lead && (wide ? styles.third : styles.half)]}
               >
-                <Tile calculator={calculator} lead={lead} onOpen={open} />
+                <Tile id={tile.id} lead={lead} onOpen={open} />
               </View>
             );
           })}

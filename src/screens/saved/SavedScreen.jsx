@@ -1,5 +1,6 @@
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSelector } from 'react-redux';
 import { ConfirmDialog, Dialog } from '../../components/ui/Dialog';
 import { Header } from '../../components/shell/Header';
@@ -12,13 +13,13 @@ import { column, space } from '../../constants/theme';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useLanguage, useT } from '../../hooks/useText';
-import { findCalculator } from '../../utils/calculators';
+import { findTile } from '../../utils/calculators';
 import { createSearch } from '../../utils/text/search';
 
 // The choices side by side spell a zone such as H7, whatever the row was named.
 const searchTerms = ({ name, calcType, inputs }) => [
   name,
-  ...Object.values(findCalculator(calcType)?.strings ?? {}).map(strings => strings.name),
+  ...Object.values(findTile(calcType)?.strings ?? {}).map(strings => strings.name),
   Object.values(inputs.choices).join(''),
 ];
 
@@ -80,7 +81,7 @@ export function SavedScreen() {
   const search = useMemo(() => createSearch(rows, searchTerms), [rows]);
   const sections = useMemo(() => byCalculator(search(query)), [search, query]);
   return (
-    <>
+    <GestureHandlerRootView>
       <Header title={t('tabs.saved')} />
       {rows.length > 0 && (
         <View style={styles.search}>
@@ -100,7 +101,7 @@ export function SavedScreen() {
         windowSize={5}
         renderSectionHeader={({ section }) => (
           <ListHeading
-            title={findCalculator(section.key)?.strings[language].name ?? t('unknownCalculator')}
+            title={findTile(section.key)?.strings[language].name ?? t('unknownCalculator')}
           />
         )}
         renderItem={({ item }) => (
@@ -115,7 +116,7 @@ export function SavedScreen() {
         }
       />
       {asking.question && <RowDialog {...asking} onAsk={ask} onClose={() => setAsking({})} />}
-    </>
+    </GestureHandlerRootView>
   );
 }
 

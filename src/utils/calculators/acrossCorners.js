@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/acrossCorners';
 import { choice, field, is, result } from '../form/declare';
 import { cos } from '../numbers/maths';
 
@@ -35,8 +34,6 @@ function compute(values) {
 
 export default {
   id: 'acrossCorners',
-  strings,
-  glyph: 'M2 16L9 4h14l7 12-7 12H9zM6 16h20M9 13l-3 3 3 3M23 13l3 3-3 3',
   inputs: [
     choice('shape', ['hexagon', 'rectangle', 'polygon']),
     field('sides', 'count', { symbol: 'n', min: 3, max: 360, when: is('shape', 'polygon') }),

@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/arc';
 import {
   choice,
   diameterField,
@@ -106,8 +105,6 @@ function draw({ feature, corner, travel }, solved = { ...EXAMPLE, feature, corne
 
 export default {
   id: 'arc',
-  strings,
-  glyph: 'M3 5h7v7a10 10 0 0 0 10 10h9v6H3M20 12l-6.5 6.5M20 10v4M18 12h4',
   inputs: [
     choice('feature', ['od', 'bore'], { narrow: true }),
     choice('corner', ['fillet', 'round'], { narrow: true }),

@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/boltCircle';
 import { diameterField, field, result } from '../form/declare';
 import { cos, sin } from '../numbers/maths';
 import { note } from '../text/messages';
@@ -30,9 +29,6 @@ function compute({ holes, pcd, startAngle, centreX, centreY }) {
 
 export default {
   id: 'boltCircle',
-  strings,
-  glyph:
-    'M2 16a14 14 0 1 0 28 0a14 14 0 1 0-28 0M14 7.5a2 2 0 1 0 4 0a2 2 0 1 0-4 0M14 24.5a2 2 0 1 0 4 0a2 2 0 1 0-4 0M5.5 16a2 2 0 1 0 4 0a2 2 0 1 0-4 0M22.5 16a2 2 0 1 0 4 0a2 2 0 1 0-4 0M16 14v4M14 16h4',
   inputs: [
     field('holes', 'count', { symbol: 'n', min: 1, max: 360 }),
     diameterField('pcd', { symbol: 'PCD' }),

@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/chamfer';
 import { choice, diameterField, field, is, result, underMore, zField } from '../form/declare';
 import { movesProgram } from '../gcode/operations';
 import { checkCornerZ } from '../machining/slips';
@@ -62,8 +61,6 @@ function draw({ side, sizeBy }, solved = { ...EXAMPLE, side, sizeBy }) {
 
 export default {
   id: 'chamfer',
-  strings,
-  glyph: 'M3 7h17l8 8v11H3M23.5 7H28v4.5',
   inputs: [
     choice('side', ['od', 'id']),
     choice('given', ['face', 'finished'], { implied: true }),

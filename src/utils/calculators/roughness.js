@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/roughness';
 import { choice, field, is, radiusField, result } from '../form/declare';
 import { exceeds } from '../numbers/maths';
 import { checkFeed } from '../machining/slips';
@@ -40,8 +39,6 @@ function compute(values) {
 
 export default {
   id: 'roughness',
-  strings,
-  glyph: 'M2 23q3.5 6 7 0q3.5 6 7 0q3.5 6 7 0q3.5 6 7 0M7 11l5 8 9-15h8M7 11h9.8',
   inputs: [
     choice('mode', ['turned', 'feed', 'convert'], { modes: true }),
     choice('from', ['rz', 'ra'], { implied: true, when: is('mode', 'convert') }),

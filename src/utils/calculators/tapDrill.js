@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/tapDrill';
 import { choice, field, is, result } from '../form/declare';
 import { operation } from '../gcode/operations';
 import { startingRpm, TAPPING_SPEED } from '../machining/cycleDefaults';
@@ -83,8 +82,6 @@ const GOES_WITH_SIZE = ['threadDepth', 'allowance', 'rpm'];
 
 export default {
   id: 'tapDrill',
-  strings,
-  glyph: 'M11 2v23l5 4 5-4V2zM11 13l10-5M11 19l10-5M11 25l10-5',
   inputs: [
     choice('standard', Object.keys(TAPS), { clears: [...CUSTOM_SIZE_INPUTS, ...GOES_WITH_SIZE] }),
     ...sizeInputs(Object.keys(TAPS), GOES_WITH_SIZE),

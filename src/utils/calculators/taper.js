@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/taper';
 import MACHINE_TAPERS from '../../constants/tables/machineTapers.json';
 import {
   choice,
@@ -137,8 +136,6 @@ const ONE_OF = { anyOf: true, clears: ['preset'] };
 
 export default {
   id: 'taper',
-  strings,
-  glyph: 'M5 6l22 5v10L5 26zM1 16h7M12 16h1M17 16h7M28 16h3',
   inputs: [
     picker('preset', PRESETS, { default: 'none', narrow: true, onChoose: presetFields }),
     choice('side', ['od', 'bore'], { narrow: true, labelled: true }),

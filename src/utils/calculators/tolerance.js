@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/tolerance';
 import { choice, diameterField, field, is, only, picker, result } from '../form/declare';
 import { memoize } from '../form/memoize';
 import { gradesOf, isoDeviations, lettersOf } from '../machining/iso286';
@@ -108,8 +107,6 @@ const MODES = { iso, fit, manual };
 
 export default {
   id: 'tolerance',
-  strings,
-  glyph: 'M3 4v24M29 4v24M3 24h26M7 21l-4 3 4 3M25 21l4 3-4 3M16 5v8M12 9h8M12 17h8',
   inputs: [
     choice('mode', Object.keys(MODES), { modes: true, implied: true }),
     diameterField('nominal', { wide: true, implied: true, when: is('mode', 'iso', 'fit') }),

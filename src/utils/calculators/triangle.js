@@ -1,4 +1,3 @@
-import strings from '../../constants/strings/triangle';
 import { choice, field, is, result } from '../form/declare';
 import { caution, message } from '../text/messages';
 import { aas, asa, right, sas, ssa, sss } from '../geometry/solveTriangle';
@@ -58,8 +57,6 @@ function compute(values) {
 
 export default {
   id: 'triangle',
-  strings,
-  glyph: 'M3 26h25V6zM23 26v-5h5M11.5 26a8.5 8.5 0 0 0-1.9-5.3',
   inputs: [
     choice('mode', Object.keys(MODES), { modes: true, labelled: true }),
     ...Object.keys(MODES).flatMap(fieldsOf),

@@ -1,5 +1,4 @@
 import { KG_PER_LB } from '../../constants/units';
-import strings from '../../constants/strings/weight';
 import { choice, diameterField, field, is, result, underMore } from '../form/declare';
 import { exceeds, roundTo } from '../numbers/maths';
 import { atLeast, refuseIf } from '../text/messages';
@@ -44,8 +43,6 @@ function compute(values) {
 
 export default {
   id: 'weight',
-  strings,
-  glyph: 'M8 12h16l4 16H4zM12 7.5a4 4 0 1 0 8 0a4 4 0 1 0-8 0',
   inputs: [
     choice('shape', Object.keys(SECTIONS)),
     materialPicker(densityText, { default: 'steel-1045' }),

@@ -2,7 +2,7 @@
 
 /**
  * @typedef {object} Calculator
- * @property {string} id With its `strings`, and the `glyph` on its tile.
+ * @property {string} id
  * @property {Input[]} inputs
  * @property {object} results Each from `result`, in the order shown.
  * @property {Function} compute Called once the needed inputs are there, or always if it is `partial`.
@@ -11,8 +11,6 @@
  */
 export const CALCULATOR_KEYS = [
   'id',
-  'strings',
-  'glyph',
   'inputs',
   'results',
   'compute',

@@ -10,10 +10,15 @@ export const activeTab = routes =>
   (!isCalculator(routes.at(-1)) && routes.find(isOtherTab)?.name) || TABS[0];
 
 /** The stack after a tap on `tab`. A tap on the active tab goes to its first screen. */
-export function routesForTab(routes, tab) {
+function routesForTab(routes, tab) {
   if (tab === activeTab(routes)) {
     return routes.slice(0, routes.findIndex(({ name }) => name === tab) + 1);
   }
   const firstTab = [routes[0], ...routes.filter(isCalculator)];
   return tab === TABS[0] ? firstTab : [...firstTab, { name: tab }];
+}
+
+export function showTab(navigation, tab) {
+  const routes = routesForTab(navigation.getState().routes, tab);
+  navigation.reset({ index: routes.length - 1, routes });
 }

@@ -7,7 +7,7 @@ import { USER_DATA } from './userData';
 
 // `device` never changes, and is never stored.
 const slices = combineSlices(status, ...Object.values(USER_DATA), {
-  device: (state = {}) => state,
+  device: (state = null) => state,
 });
 
 const reducer = (state, action) =>

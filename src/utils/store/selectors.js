@@ -1,7 +1,7 @@
 import { createDisplay } from '../text/display';
 import { translator } from '../text/i18n';
 
-export const selectSetting = (state, name) => state.settings[name] ?? state.device[name];
+export const selectSetting = (state, name) => state.settings[name] ?? state.device(name);
 
 const displays = new Map();
 

@@ -2,14 +2,14 @@ import { createInstance } from 'i18next';
 import { SETTING_OPTIONS } from '../../constants/settings';
 import en from '../../constants/strings/app.en';
 import zh from '../../constants/strings/app.zh';
-import { CALCULATORS } from '../calculators';
+import { TILES } from '../calculators';
 
 const APP_STRINGS = { en, zh };
 
 // A calculator's strings are a namespace under its id, and fall back to the app's.
 const namespaces = language => ({
   app: APP_STRINGS[language],
-  ...Object.fromEntries(CALCULATORS.map(({ id, strings }) => [id, strings[language]])),
+  ...Object.fromEntries(TILES.map(({ id, strings }) => [id, strings[language]])),
 });
 
 const i18n = createInstance();

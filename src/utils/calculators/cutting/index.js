@@ -1,4 +1,3 @@
-import strings from '../../../constants/strings/cutting';
 import { choice, diameterField, field, is, result, underMore } from '../../form/declare';
 import { operation } from '../../gcode/operations';
 import {
@@ -85,9 +84,6 @@ function compute(values, context) {
 
 export default {
   id: 'cutting',
-  strings,
-  glyph:
-    'M4 15a10 10 0 1 0 20 0a10 10 0 1 0-20 0M14 12v6M11 15h6M24 15l6 3v6l-5-2zM19 1.5a15 15 0 0 1 8.5 7M28.5 4l-1 4.5-4.5-1',
   partial: true,
   inputs: [
     speedMaterialPicker(),

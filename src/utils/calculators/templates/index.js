@@ -1,4 +1,3 @@
-import strings from '../../../constants/strings/templates';
 import { choice, is, only, result } from '../../form/declare';
 import { draw } from './drawing';
 import { profileOf } from './profile';
@@ -7,8 +6,6 @@ import { computeThreading, THREADING_INPUTS } from './threading';
 
 export default {
   id: 'templates',
-  strings,
-  glyph: 'M3 5h8v14h18v8H3M15 6h14M15 10.3h14M15 14.6h14M17.5 4L15 6l2.5 2',
   inputs: [
     choice('cycle', ['g71', 'g72', 'g76'], { modes: true }),
     ...only(is('cycle', 'g71', 'g72'), ROUGHING_INPUTS),

@@ -1,4 +1,3 @@
-import strings from '../../../constants/strings/thread';
 import { result } from '../../form/declare';
 import { operation } from '../../gcode/operations';
 import { checkLead, checkThread, withinSpindle } from '../../machining/slips';
@@ -163,9 +162,6 @@ const sizes = (...ids) => Object.fromEntries(ids.map(id => [id, 'size']));
 
 export default {
   id: 'thread',
-  strings,
-  glyph:
-    'M3 11l3.25-5 3.25 5 3.25-5L16 11l3.25-5 3.25 5 3.25-5L29 11v15l-3.25-5-3.25 5-3.25-5L16 26l-3.25-5-3.25 5-3.25-5L3 26zM9.5 11l3.25 10M16 11l3.25 10M22.5 11l3.25 10M3 11l3.25 10',
   inputs: INPUTS,
   // In the order of the work.
   results: {

@@ -1,5 +1,5 @@
 import { SETTING_OPTIONS } from '../../constants/settings';
-import { CALCULATORS } from '../../utils/calculators';
+import { findCalculator, TILES } from '../../utils/calculators';
 import { resolve } from '../../utils/form/declare';
 import { translator } from '../../utils/text/i18n';
 import { createSearch } from '../../utils/text/search';
@@ -8,7 +8,8 @@ const textsIn = strings =>
   typeof strings === 'string' ? [strings] : Object.values(strings ?? {}).flatMap(textsIn);
 
 /** Every label that its screen can show, in both languages, its own and those that it shares. */
-function labelsOf({ id, strings, inputs, results }) {
+function labelsOf({ id, strings }) {
+  const { inputs, results } = findCalculator(id);
   const keys = [...inputs.map(input => input.id), ...Object.keys(results)].map(
     each => `labels.${each}`,
   );
@@ -26,26 +27,27 @@ function labelsOf({ id, strings, inputs, results }) {
   });
 }
 
-const byName = createSearch(CALCULATORS, ({ strings }) =>
+const byName = createSearch(TILES, ({ strings }) =>
   Object.values(strings).flatMap(({ name, hint }) => [name, hint]),
 );
-const byLabel = createSearch(CALCULATORS, labelsOf);
+const byLabel = createSearch(TILES, labelsOf);
 
 /** The sizes, materials and standard tapers that its pickers list. */
-const listed = ({ inputs }) =>
-  inputs
-    .filter(({ picker, search, implied }) => picker && !search && !implied)
+const listed = ({ id }) =>
+  findCalculator(id)
+    .inputs.filter(({ picker, search, implied }) => picker && !search && !implied)
     .flatMap(({ options }) => resolve(options, {}, { materials: [] }))
     .flatMap(({ label, names, terms }) => textsIn({ label, names, terms }));
 
-const byListed = createSearch(CALCULATORS, listed);
+const byListed = createSearch(TILES, listed);
 
 const bySize = query =>
-  CALCULATORS.filter(({ inputs }) =>
-    inputs.some(({ search }) => /\d/.test(query) && search?.(query, { standard: 'M' }).length > 0),
+  TILES.filter(({ id }) =>
+    findCalculator(id).inputs.some(
+      ({ search }) => /\d/.test(query) && search?.(query, { standard: 'M' }).length > 0,
+    ),
   );
 
-export const searchCalculators = query =>
-  query.trim() === ''
-    ? CALCULATORS
-    : [...new Set([byName, byLabel, byListed, bySize].flatMap(search => search(query)))];
+export const searchTiles = query => [
+  ...new Set([byName, byLabel, byListed, bySize].flatMap(search => search(query))),
+];

@@ -1,0 +1,2 @@
+// A phone has no such style.
+export const CONTAINED = {};
