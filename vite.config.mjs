@@ -3,23 +3,18 @@ import { VitePWA } from 'vite-plugin-pwa';
 
 const extensions = ['.web.jsx', '.web.js', '.web.mjs', '.jsx', '.js', '.mjs', '.json'];
 
-// A bundle runs a required module at its first use. The dev server has no `require`, so imports it.
-const requireAsImport = {
-  name: 'require-as-import',
-  apply: 'serve',
-  transform: {
-    filter: { id: { exclude: /node_modules/ }, code: "require('." },
-    handler(source) {
-      const paths = [];
-      const code = source.replace(
-        /require\(('\.[^']+')\)/g,
-        (_, path) => `required${paths.push(path)}`,
-      );
-      const imports = paths.map((path, index) => `import * as required${index + 1} from ${path};`);
-      return { code: `${code}\n${imports.join('')}`, map: null };
-    },
-  },
-  enforce: 'pre',
+// What comes after Home is fetched at once, though run later: the network may be gone by then.
+const preloadEveryScript = {
+  name: 'preload-every-script',
+  apply: 'build',
+  transformIndexHtml: (html, { bundle }) =>
+    Object.keys(bundle)
+      .filter(file => file.endsWith('.js') && !html.includes(file))
+      .map(file => ({
+        tag: 'link',
+        injectTo: 'head',
+        attrs: { rel: 'modulepreload', crossorigin: true, href: `./${file}` },
+      })),
 };
 
 const icon = side => ({ src: `icon-${side}.png`, sizes: `${side}x${side}`, type: 'image/png' });
@@ -41,14 +36,14 @@ const installable = VitePWA({
 export default defineConfig(({ mode }) => ({
   root: 'web',
   base: './',
-  plugins: [requireAsImport, installable],
+  plugins: [preloadEveryScript, installable],
   define: { global: 'globalThis', __DEV__: String(mode !== 'production') },
   resolve: { alias: { 'react-native': 'react-native-web' }, extensions },
   optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-  // One script, so that an open page has nothing left to fetch when an update replaces the files.
   build: {
     outDir: '../dist',
     emptyOutDir: true,
+    modulePreload: { polyfill: false },
     chunkSizeWarningLimit: 1200,
     rolldownOptions: { checks: { moduleLevelDirective: false } },
   },

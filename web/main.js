@@ -1,3 +1,5 @@
+// First, since it starts to open the database.
+import '../src/utils/platform/storage';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import App from '../src/App';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { findTile } from '../utils/calculators';
+import { findTile } from '../constants/tiles';
 import { useToast } from './useToast';
 
 /** Gives `open(calculatorId, row)`, where `row` is one from Saved or History, if any. */

@@ -1,37 +1,40 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { AppFrame } from '../components/shell/AppFrame';
+import { Stack } from '../components/shell/Stack';
 import { colors } from '../constants/theme';
 import { useT } from '../hooks/useText';
 import { HomeScreen } from './home/HomeScreen';
+import { loadBeyondHome, useBeyondHome } from './useBeyondHome';
 
-const Stack = createNativeStackNavigator();
 const THEME = {
   ...DefaultTheme,
   colors: { ...DefaultTheme.colors, background: colors.background },
 };
 const TAB_OPTIONS = { animation: 'none', gestureEnabled: false };
 
-// Home needs none of these, so each one's code runs at its first use.
-const SCREENS = {
-  about: () => require('./settings/AboutScreen').AboutScreen,
-  calculator: () => require('./CalculatorScreen').CalculatorScreen,
-  history: () => require('./HistoryScreen').HistoryScreen,
-  materials: () => require('./materials/MaterialsScreen').MaterialsScreen,
-  saved: () => require('./saved/SavedScreen').SavedScreen,
-  settings: () => require('./settings/SettingsScreen').SettingsScreen,
-};
+const laterScreen = name =>
+  function LaterScreen(props) {
+    const Screen = useBeyondHome(true)?.[name];
+    return Screen && <Screen {...props} />;
+  };
+
+const SavedScreen = laterScreen('SavedScreen');
+const HistoryScreen = laterScreen('HistoryScreen');
+const SettingsScreen = laterScreen('SettingsScreen');
+const CalculatorScreen = laterScreen('CalculatorScreen');
+const MaterialsScreen = laterScreen('MaterialsScreen');
+const AboutScreen = laterScreen('AboutScreen');
 
 // Long enough for Home to be drawn, and short enough to be over before a finger lands on a tile.
-const WARM_UP_MS = 150;
+const AFTER_HOME_MS = 100;
 
 const frame = props => <AppFrame {...props} />;
 
 export function Navigator() {
   const t = useT();
   useEffect(() => {
-    const timer = setTimeout(SCREENS.calculator, WARM_UP_MS);
+    const timer = setTimeout(loadBeyondHome, AFTER_HOME_MS);
     return () => clearTimeout(timer);
   }, []);
   return (
@@ -39,13 +42,13 @@ export function Navigator() {
       <Stack.Navigator layout={frame} screenOptions={{ headerShown: false }}>
         <Stack.Group screenOptions={TAB_OPTIONS}>
           <Stack.Screen name="calculators" component={HomeScreen} />
-          <Stack.Screen name="saved" getComponent={SCREENS.saved} />
-          <Stack.Screen name="history" getComponent={SCREENS.history} />
-          <Stack.Screen name="settings" getComponent={SCREENS.settings} />
+          <Stack.Screen name="saved" component={SavedScreen} />
+          <Stack.Screen name="history" component={HistoryScreen} />
+          <Stack.Screen name="settings" component={SettingsScreen} />
         </Stack.Group>
-        <Stack.Screen name="calculator" getComponent={SCREENS.calculator} />
-        <Stack.Screen name="materials" getComponent={SCREENS.materials} />
-        <Stack.Screen name="about" getComponent={SCREENS.about} />
+        <Stack.Screen name="calculator" component={CalculatorScreen} />
+        <Stack.Screen name="materials" component={MaterialsScreen} />
+        <Stack.Screen name="about" component={AboutScreen} />
       </Stack.Navigator>
     </NavigationContainer>
   );

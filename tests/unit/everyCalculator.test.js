@@ -1,6 +1,7 @@
 // What must hold for all 13 calculators, in each of their modes.
 import fc from 'fast-check';
-import { findCalculator, TILES } from '../../src/utils/calculators';
+import { TILES } from '../../src/constants/tiles';
+import { findCalculator } from '../../src/utils/calculators';
 import { storedForm } from '../../src/utils/form/edits';
 import { evaluate } from '../../src/utils/form/evaluate';
 import { CALCULATOR_KEYS, FORM_KEYS, INPUT_KEYS, OUTCOME_KEYS } from '../../src/utils/form/shapes';

@@ -1,6 +1,6 @@
 import en from '../../src/constants/strings/app.en';
 import zh from '../../src/constants/strings/app.zh';
-import { TILES } from '../../src/utils/calculators';
+import { TILES } from '../../src/constants/tiles';
 
 /** Each key, with the placeholders in its text. */
 const outline = (strings, path = '') =>

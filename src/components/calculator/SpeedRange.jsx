@@ -18,30 +18,35 @@ function position({ vcMin, vcMax }, vc) {
     : BAND.from + (span * (vc - vcMin)) / (vcMax - vcMin);
 }
 
-function selectSpeed({ evaluation: { sheet, outcome, values } }) {
-  return {
-    vc: sheet && (outcome.results.vc ?? values.vc),
-    outside: sheet?.cautions.some(({ id }) => id === 'outsideRange'),
-  };
+const speedIn = ({ evaluation: { sheet, outcome, values } }) =>
+  sheet && (outcome.results.vc ?? values.vc);
+
+function SpeedText() {
+  return useFormValue(state => {
+    const { t, estimate } = state.display;
+    return speedIn(state)
+      ? `${t('calculator.realSpeed')} ${estimate(speedIn(state), 'speed')}`
+      : '';
+  });
 }
 
 function RealSpeed() {
-  const { t, estimate } = useFormDisplay();
-  const { vc, outside } = useFormValue(selectSpeed);
+  const outside = useFormValue(({ evaluation }) =>
+    evaluation.sheet?.cautions.some(({ id }) => id === 'outsideRange'),
+  );
   return (
     <Text maxFontSizeMultiplier={1.1} style={[styles.now, outside && styles.outside]}>
-      {vc ? t('calculator.rangeNow', { vc: estimate(vc, 'speed') }) : ''}
+      <SpeedText />
     </Text>
   );
 }
 
 function Marker({ material }) {
-  const { vc } = useFormValue(selectSpeed);
-  return vc ? (
-    <View
-      testID="speed-marker"
-      style={[styles.marker, { left: `${0.985 * position(material, vc)}%` }]}
-    />
+  const percent = useFormValue(
+    state => speedIn(state) && Math.round(0.985 * position(material, speedIn(state))),
+  );
+  return percent >= 0 ? (
+    <View testID="speed-marker" style={[styles.marker, { left: `${percent}%` }]} />
   ) : null;
 }
 

@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useRef } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, size, type } from '../../constants/theme';
 import { useFormValue, useSession } from '../../hooks/formContext';
@@ -32,6 +32,18 @@ const Key = memo(function Key({ name, text, label, tall, onKey }) {
     tick();
     onKey(key);
   };
+  // A key that edits acts as the finger lands. A screen reader sends only the press that ends a touch.
+  const landed = useRef(false);
+  function onLand() {
+    landed.current = true;
+    press(name)();
+  }
+  function onLift() {
+    if (!landed.current) {
+      press(name)();
+    }
+    landed.current = false;
+  }
   const inNumber = /^(\d|point|sign)$/.test(name);
   return (
     <Touch
@@ -39,7 +51,9 @@ const Key = memo(function Key({ name, text, label, tall, onKey }) {
       label={label}
       // At a desk, Tab goes from field to field.
       tabIndex={-1}
-      onPress={press(name)}
+      delayPressIn={0}
+      onPressIn={name === 'next' || name === 'done' ? undefined : onLand}
+      onPress={onLift}
       onLongPress={name === 'delete' ? press('clear') : undefined}
       style={[
         styles.key,

@@ -33,7 +33,7 @@ export default {
     update: 'Update “{{name}}”',
     saveNew: 'Save as new',
     drawing: 'Drawing',
-    rangeNow: 'Real Vc {{vc}}',
+    realSpeed: 'Real Vc',
     addRow: 'Add a point',
     insertRow: 'Insert above',
     deleteRow: 'Delete this point',

@@ -33,7 +33,7 @@ export default {
     update: '更新“{{name}}”',
     saveNew: '另存',
     drawing: '示意图',
-    rangeNow: '实际 {{vc}}',
+    realSpeed: '实际',
     addRow: '添加一点',
     insertRow: '在上方插入',
     deleteRow: '删除此点',

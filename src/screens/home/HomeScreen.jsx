@@ -5,12 +5,13 @@ import { Header } from '../../components/shell/Header';
 import { Search } from '../../components/ui/icons';
 import { EmptyState } from '../../components/ui/ListRow';
 import { SearchField } from '../../components/ui/TextField';
+import { useBeyondHome } from '../useBeyondHome';
 import { PinnedTile, Tile } from './Tile';
 import { space, type } from '../../constants/theme';
 import { useLayout } from '../../hooks/useLayout';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
 import { useT } from '../../hooks/useText';
-import { findTile, TILES } from '../../utils/calculators';
+import { findTile, TILES } from '../../constants/tiles';
 
 function Pinned({ onOpen }) {
   const t = useT();
@@ -30,7 +31,7 @@ function Pinned({ onOpen }) {
           contentContainerStyle={styles.pinned}
         >
           {pinned.map(tile => (
-            <PinnedTile key={tile.id} id={tile.id} onOpen={onOpen} />
+            <PinnedTile key={tile.id} tile={tile} onOpen={onOpen} />
           ))}
         </ScrollView>
       </View>
@@ -52,7 +53,7 @@ export function HomeScreen() {
     },
     [openCalculator],
   );
-  const found = query.trim() === '' ? TILES : require('./searchTiles').searchTiles(query);
+  const found = useBeyondHome(query !== '')?.searchTiles(query) ?? TILES;
   return (
     <>
       <Header title={t('appName')} />
@@ -72,7 +73,7 @@ export function HomeScreen() {
                 key={tile.id}
                 style={[styles.cell, !lead && (wide ? styles.third : styles.half)]}
               >
-                <Tile id={tile.id} lead={lead} onOpen={open} />
+                <Tile tile={tile} lead={lead} onOpen={open} />
               </View>
             );
           })}

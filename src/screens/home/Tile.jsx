@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { GLYPHS } from '../../constants/glyphs';
 import { colors, panel, size, space, type } from '../../constants/theme';
 import { useT } from '../../hooks/useText';
 import { Touch } from '../../components/ui/Touch';
@@ -22,7 +21,7 @@ function Glyph({ path, side, color }) {
 }
 
 /** The `lead` tile has a row to itself. */
-export const Tile = memo(function Tile({ id, lead, onOpen }) {
+export const Tile = memo(function Tile({ tile: { id, glyph }, lead, onOpen }) {
   const t = useT(id);
   return (
     <Touch
@@ -31,11 +30,7 @@ export const Tile = memo(function Tile({ id, lead, onOpen }) {
       onPress={() => onOpen(id)}
       style={[styles.tile, lead && styles.lead]}
     >
-      <Glyph
-        path={GLYPHS[id]}
-        side={lead ? 52 : 36}
-        color={lead ? colors.onAccent : colors.accent}
-      />
+      <Glyph path={glyph} side={lead ? 52 : 36} color={lead ? colors.onAccent : colors.accent} />
       <View style={lead && styles.leadTexts}>
         <Text style={lead ? styles.leadName : styles.name}>{t('name')}</Text>
         <Text style={lead ? styles.leadHint : styles.hint}>{t('hint')}</Text>
@@ -44,7 +39,7 @@ export const Tile = memo(function Tile({ id, lead, onOpen }) {
   );
 });
 
-export function PinnedTile({ id, onOpen }) {
+export function PinnedTile({ tile: { id, glyph }, onOpen }) {
   const t = useT(id);
   return (
     <Touch
@@ -53,7 +48,7 @@ export function PinnedTile({ id, onOpen }) {
       onPress={() => onOpen(id)}
       style={styles.pinned}
     >
-      <Glyph path={GLYPHS[id]} side={28} color={colors.accent} />
+      <Glyph path={glyph} side={28} color={colors.accent} />
       <Text style={styles.name}>{t('name')}</Text>
     </Touch>
   );

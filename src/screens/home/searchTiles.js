@@ -1,5 +1,6 @@
 import { SETTING_OPTIONS } from '../../constants/settings';
-import { findCalculator, TILES } from '../../utils/calculators';
+import { TILES } from '../../constants/tiles';
+import { findCalculator } from '../../utils/calculators';
 import { resolve } from '../../utils/form/declare';
 import { translator } from '../../utils/text/i18n';
 import { createSearch } from '../../utils/text/search';
@@ -48,6 +49,7 @@ const bySize = query =>
     ),
   );
 
-export const searchTiles = query => [
-  ...new Set([byName, byLabel, byListed, bySize].flatMap(search => search(query))),
-];
+export const searchTiles = query =>
+  query.trim() === ''
+    ? TILES
+    : [...new Set([byName, byLabel, byListed, bySize].flatMap(search => search(query)))];

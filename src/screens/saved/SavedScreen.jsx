@@ -13,7 +13,7 @@ import { column, space } from '../../constants/theme';
 import { useOpenCalculator } from '../../hooks/useOpenCalculator';
 import { useSavedActions } from '../../hooks/useSavedActions';
 import { useLanguage, useT } from '../../hooks/useText';
-import { findTile } from '../../utils/calculators';
+import { findTile } from '../../constants/tiles';
 import { createSearch } from '../../utils/text/search';
 
 // The choices side by side spell a zone such as H7, whatever the row was named.

@@ -16,6 +16,9 @@ const open = () =>
     throw error;
   }));
 
+// It then opens while the rest of the app's code is still running. A failure shows at the first read.
+open().catch(() => {});
+
 export const deviceStorage = {
   async update(keys, change) {
     const transaction = (await open()).transaction(TABLE, 'readwrite');

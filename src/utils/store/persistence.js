@@ -1,8 +1,7 @@
 // Each change is queued, and applied afresh to what storage holds in the step that writes it. So a value
 // is never replaced without having just been read, be it after a failed read or by a second window.
 import { createAction } from '@reduxjs/toolkit';
-import { migrate, versionOf } from './migrations';
-import { parse, soundPart, VERSION } from './schema';
+import { parse, soundPart, VERSION, versionOf } from './schema';
 import { status } from './status';
 import { USER_DATA } from './userData';
 
@@ -29,6 +28,8 @@ export const persistence =
 
     /** Writes all keys in one step, so that a failure leaves the old version whole. */
     async function upgrade() {
+      // Few starts need this, so its code and tables are loaded only here.
+      const { migrate } = await import('./migrations');
       let damaged = [];
       await storage.update(['version', ...KEYS], texts => {
         if (versionOf(texts.version) >= VERSION) {
@@ -45,6 +46,8 @@ export const persistence =
         );
       });
       damaged.forEach(key => dispatch(damageBackedUp(key)));
+      // A key that was empty may have been filled.
+      KEYS.forEach(enqueue);
     }
 
     /** Shows what is stored with the waiting changes on top, and says what to write. */
@@ -69,9 +72,11 @@ export const persistence =
       let [problem, version, merged] = ['readFailed'];
       try {
         await storage.update(['version', key], texts => {
-          [problem, version] = ['writeFailed', versionOf(texts.version)];
+          const unused = texts.version === null && texts[key] === null;
+          [problem, version] = ['writeFailed', unused ? VERSION : versionOf(texts.version)];
           merged = version === VERSION ? merge(key, texts[key]) : undefined;
-          return merged?.writes ?? {};
+          const writes = merged?.writes ?? {};
+          return unused && key in writes ? { ...writes, version: String(VERSION) } : writes;
         });
         if (version < VERSION) {
           problem = 'upgradeFailed';

@@ -4,6 +4,9 @@ import { DEFAULT_SETTINGS, SETTING_OPTIONS } from '../../constants/settings';
 
 export const VERSION = 2;
 
+/** Data with no readable version is taken for the first. */
+export const versionOf = stored => (Number(stored) >= 1 ? Math.floor(stored) : 1);
+
 const text = v.string();
 const number = v.pipe(v.number(), v.finite());
 const positive = v.pipe(number, v.gtValue(0));

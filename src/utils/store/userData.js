@@ -1,12 +1,13 @@
 // One slice for each stored key. An action may be applied twice, or to rows that were not yet read
-// when it was made (see persistence.js), so each names its rows by id.
-import { createSlice } from '@reduxjs/toolkit';
+// when it was made (see persistence.js), so each names its rows by id. Long lists are read
+// through `original`, since a draft would wrap every row.
+import { createSlice, original } from '@reduxjs/toolkit';
 import { MAX_HISTORY } from '../../constants/limits';
 import { DEFAULT_SETTINGS } from '../../constants/settings';
 
 const without = (rows, unwanted) => rows.filter(({ id }) => id !== unwanted);
 const changed = (rows, { payload }) =>
-  rows.map(row => (row.id === payload.id ? { ...row, ...payload } : row));
+  original(rows).map(row => (row.id === payload.id ? { ...row, ...payload } : row));
 
 const valuesOnly = (_, part) => (part?.value === undefined ? part : part.value);
 
@@ -34,9 +35,9 @@ export const saved = createSlice({
   name: 'saved',
   initialState: [],
   reducers: {
-    added: (rows, { payload: row }) => [row, ...without(rows, row.id)],
+    added: (rows, { payload: row }) => [row, ...without(original(rows), row.id)],
     changed,
-    removed: (rows, { payload: id }) => without(rows, id),
+    removed: (rows, { payload: id }) => without(original(rows), id),
   },
 });
 
@@ -44,7 +45,8 @@ export const history = createSlice({
   name: 'history',
   initialState: [],
   reducers: {
-    recorded(rows, { payload: row }) {
+    recorded(draft, { payload: row }) {
+      const rows = original(draft);
       const repeat = rows.length > 0 && signature(rows[0]) === signature(row);
       return [row, ...without(repeat ? rows.slice(1) : rows, row.id)].slice(0, MAX_HISTORY);
     },

@@ -2,7 +2,7 @@ import { createInstance } from 'i18next';
 import { SETTING_OPTIONS } from '../../constants/settings';
 import en from '../../constants/strings/app.en';
 import zh from '../../constants/strings/app.zh';
-import { TILES } from '../calculators';
+import { TILES } from '../../constants/tiles';
 
 const APP_STRINGS = { en, zh };
 

@@ -1,11 +1,8 @@
-import { parse, soundPart, VERSION } from '../schema';
+import { parse, soundPart, VERSION, versionOf } from '../schema';
+import { toVersion2 } from './toVersion2';
 
 // In order: the first takes version 1. Each is pure, from parsed values by key to the same.
-// Most starts need none, so their code and tables run only when they do.
-const MIGRATIONS = [data => require('./toVersion2').toVersion2(data)];
-
-/** Data with no readable version is taken for the first. */
-export const versionOf = text => (Number(text) >= 1 ? Math.floor(text) : 1);
+const MIGRATIONS = [toVersion2];
 
 /** From the stored `texts` of an older version: the `values` by key, and the keys found `damaged`. */
 export function migrate({ version, ...texts }) {
