@@ -119,6 +119,14 @@ test('the tab row gives way to the keyboard, and the readout stays', async () =>
   ]);
 });
 
+test('the empty keyboard that iOS announces for a number field moves nothing', async () => {
+  await start();
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardWillShow', { endCoordinates: { screenY: 800, height: 0 } }),
+  );
+  expect(has('tab-saved')).toBe(true);
+});
+
 test('About has the reference-only notice', async () => {
   await start();
   await tap('tab-settings', 'open-about');

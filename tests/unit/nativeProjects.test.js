@@ -1,6 +1,7 @@
 // No native build runs in CI, so these hold the promises that the project files make.
 import { readdirSync, readFileSync } from 'node:fs';
-import { dependencies } from '../../package.json';
+import { dependencies, version } from '../../package.json';
+import { name as appName } from '../../app.json';
 import { FONTS } from '../../src/constants/fonts';
 
 const read = path => readFileSync(path, 'utf8');
@@ -40,4 +41,43 @@ test('iOS asks for no permission, and bundles every font', () => {
     expect(plist).toContain(file);
     expect(read('ios/LatheCalc.xcodeproj/project.pbxproj')).toContain(`${file} in Resources`);
   }
+});
+
+test('iOS starts React Native from a scene delegate that the project compiles', () => {
+  const [, name] = read('ios/LatheCalc/Info.plist').match(
+    /UIApplicationSceneManifest[^]*\$\(PRODUCT_MODULE_NAME\)\.(\w+)/,
+  );
+  expect(read(`ios/LatheCalc/${name}.swift`)).toMatch(
+    new RegExp(`class ${name}:[^]*UIWindow\\(windowScene:[^]*withModuleName: "${appName}"`),
+  );
+  expect(
+    read('ios/LatheCalc.xcodeproj/project.pbxproj').match(
+      new RegExp(`${name}.swift in Sources`, 'g'),
+    ),
+  ).toHaveLength(2);
+  expect(read('ios/LatheCalc/AppDelegate.swift')).not.toMatch(/startReactNative|UIWindow\(/);
+});
+
+test('every pod target, resource bundles too, is raised to the lowest iOS after React Native’s own step', () => {
+  expect(read('ios/Podfile')).toMatch(
+    /react_native_post_install[^]*flat_map\(&:targets\)[^]*TARGET'\] = min_ios_version_supported/,
+  );
+});
+
+test('Android neither backs up the database nor transfers it', () => {
+  const manifest = read('android/app/src/main/AndroidManifest.xml');
+  const [, file] = manifest.match(/allowBackup="false"\s+android:dataExtractionRules="@(.*)"/);
+  const rules = read(`android/app/src/main/res/${file}.xml`);
+  for (const way of ['cloud-backup', 'device-transfer']) {
+    expect(rules.match(new RegExp(`<${way}>[^]*</${way}>`))[0]).toContain(
+      '<exclude domain="database"',
+    );
+  }
+});
+
+test('both projects carry the package’s version', () => {
+  expect(read('android/app/build.gradle')).toContain(`versionName "${version}"`);
+  expect(
+    read('ios/LatheCalc.xcodeproj/project.pbxproj').match(/(?<=MARKETING_VERSION = )[\d.]+/g),
+  ).toEqual([version, version]);
 });

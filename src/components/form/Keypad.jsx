@@ -7,6 +7,7 @@ import { useLayout } from '../../hooks/useLayout';
 import { useShieldOnChange } from '../../hooks/useShieldOnChange';
 import { extraKeyFor } from '../../utils/numbers/keys';
 import { tick } from '../../utils/platform/haptics';
+import { touchEndProps } from '../../utils/platform/keyTouch';
 import { Backspace } from '../ui/icons';
 import { keepFocus, Touch } from '../ui/Touch';
 
@@ -44,6 +45,7 @@ const Key = memo(function Key({ name, text, label, tall, onKey }) {
     }
     landed.current = false;
   }
+  const edits = name !== 'next' && name !== 'done';
   const inNumber = /^(\d|point|sign)$/.test(name);
   return (
     <Touch
@@ -52,7 +54,7 @@ const Key = memo(function Key({ name, text, label, tall, onKey }) {
       // At a desk, Tab goes from field to field.
       tabIndex={-1}
       delayPressIn={0}
-      onPressIn={name === 'next' || name === 'done' ? undefined : onLand}
+      {...(edits && { onPressIn: onLand, ...touchEndProps(onLift) })}
       onPress={onLift}
       onLongPress={name === 'delete' ? press('clear') : undefined}
       style={[

@@ -48,11 +48,13 @@ export async function launch(site) {
     await page.goto(url);
     await page.getByTestId(waitFor).waitFor();
     if (offline) {
+      await page.waitForLoadState('networkidle');
       page.on('request', request => problems.push(`Requested ${request.url()}`));
       await context.setOffline(true);
     }
     return { page, problems, ...driver(page), close: () => context.close() };
   }
 
-  return { url, open, close: () => Promise.all([browser.close(), server.close()]) };
+  const stopServer = () => server.close();
+  return { url, open, stopServer, close: () => Promise.all([browser.close(), stopServer()]) };
 }

@@ -1,0 +1,2 @@
+/** A phone sends nothing further after a touch. */
+export const touchEndProps = () => undefined;
