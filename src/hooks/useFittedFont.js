@@ -6,7 +6,7 @@ import { clamp } from '../utils/numbers/maths';
 const CHARACTER_EMS = 0.6;
 
 /** A number with its last digits out of sight would read as another number. */
-function fit(length, width, fontScale, { min, max, padding }) {
+export function fitFont(length, width, fontScale, { min, max, padding }) {
   const ems = width > 0 ? (width - padding) / (CHARACTER_EMS * fontScale) : Infinity;
   const fontSize = clamp(Math.floor(ems / length), min, max);
   return { fontSize, columns: Math.floor(ems / fontSize) };
@@ -17,7 +17,7 @@ export function useFittedFont(length, limits) {
   const { fontScale } = useWindowDimensions();
   const [width, setWidth] = useState(0);
   const onLayout = useCallback(({ nativeEvent }) => setWidth(nativeEvent.layout.width), []);
-  return { ...fit(length, width, fontScale, limits), onLayout };
+  return { ...fitFont(length, width, fontScale, limits), onLayout };
 }
 
 /** The same for a view that is measured only for text longer than `alwaysFits`, which most is not. */
@@ -30,5 +30,5 @@ export function useMeasuredFont(viewRef, length, limits) {
       viewRef.current.measure((_, __, measured) => setWidth(measured));
     }
   }, [long, viewRef, windowWidth]);
-  return fit(length, long ? width : 0, fontScale, limits).fontSize;
+  return fitFont(length, long ? width : 0, fontScale, limits).fontSize;
 }

@@ -4,7 +4,7 @@ import { raiseShield } from '../utils/navigation/tapShield';
 /** Shields against a double tap when the caller appears or goes, and when `value` changes. */
 export function useShieldOnChange(value) {
   useLayoutEffect(() => {
-    raiseShield();
-    return raiseShield;
+    raiseShield('all');
+    return () => raiseShield('all');
   }, [value]);
 }

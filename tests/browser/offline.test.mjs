@@ -56,7 +56,7 @@ test('jobs from 0.1 are whole after an update and a start with no network', asyn
   ]) {
     await app.tap('tab-saved');
     await app.find('saved-search').fill(name);
-    await app.tap('saved-row');
+    await app.find('saved-row').filter({ hasText: name }).tap();
     const moves = text => text.split('\n').filter(line => /[XZS]-?\d/.test(line));
     assert.deepEqual(moves(await app.text(`program-${id}`)), moves(shown[name].programs[id]));
   }

@@ -95,7 +95,7 @@ test('what is accepted is stored: no tab in a name, and no density past its limi
   await open('cutting', { vc: '100', diameter: '50', fr: '1/16', ap: '3' });
   await pick('Alloy =1+1');
   // 1600 × (1/16)^−0.25 = 3200 N/mm², and 3200 × 3 × 1/16 × 100 ÷ 60000 = 1.
-  expect([text('result-kc'), text('result-power')]).toEqual(['3200 N/mm²', '1 kW']);
+  expect([text('result-kc'), text('result-power')]).toEqual(['3200 N/mm²', '1.00 kW']);
 });
 
 test.each([

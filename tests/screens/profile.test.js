@@ -170,9 +170,12 @@ const rows = () => texts(/^point-\d+$/);
 test('Next runs through each row and on to a new one, and out of the list after a blank one', async () => {
   await start();
   await tap('tile-templates', 'choice-profile-points');
+  await wait(400);
   for (const digits of ['52', '2', '20', '0', '', '', '-25', '1', '30', '', '', '', '', '0.8']) {
     await keys(digits);
     await tap('key-next');
+    // A new row must not cost a quick typist the next digit.
+    expect(has('tap-shield')).toBe(false);
   }
   expect([rows(), typed('noseRadius')]).toEqual([
     ['1X20  Z0', '2Z-25  R1', '3X30', '4Empty'],

@@ -103,6 +103,23 @@ describe.each(TILES.map(({ id }) => [id, findCalculator(id)]))('%s', (id, calcul
     ]).toEqual([]);
   });
 
+  test('any stored choice that it does not know is reported, with no result', () => {
+    for (const { id: choice } of job(id)
+      .evaluation()
+      .parts.filter(({ options }) => options)) {
+      const stored = {
+        ...job(id).session.form(),
+        choices: { ...JOBS[id].choices, [choice]: 'later' },
+      };
+      const evaluation = evaluate(calculator, stored, job(id).evaluation().context);
+      expect([evaluation.sheet, evaluation.partsById.get(choice).error.key]).toEqual([
+        undefined,
+        'errors.unknownChoice',
+      ]);
+      expect(() => calculator.draw?.(evaluation.values)).not.toThrow();
+    }
+  });
+
   test('odd text in any one field gives a finite result or a message', () => {
     for (const language of ['en', 'zh']) {
       for (const part of job(id)

@@ -30,12 +30,12 @@ export const CalculatorLayout = memo(function CalculatorLayout({ draws, jobName 
   if (sideways) {
     return (
       <View style={styles.row}>
-        <View style={styles.fill}>
+        <View style={styles.besideKeypad}>
           {header}
           <ResultsPane ref={results} withForm />
           <Readout width={width - size.keypadBeside} onPress={showResults} />
         </View>
-        <View style={[styles.side, draws && styles.sideWidth]}>
+        <View style={draws ? styles.withDrawing : styles.keypadAlone}>
           {draws && <Drawing width={size.keypadBeside} />}
           <Keypad />
         </View>
@@ -74,6 +74,13 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   left: { borderRightWidth: 1, borderColor: colors.divider },
   inputs: { padding: space.md, gap: space.md },
-  side: { justifyContent: 'flex-end', backgroundColor: colors.divider, paddingLeft: 1 },
-  sideWidth: { width: size.keypadBeside + 1 },
+  besideKeypad: { flex: 1, minWidth: size.keypadBeside },
+  // It narrows to make room for the tab row, which shows while the keypad is closed.
+  withDrawing: {
+    width: size.keypadBeside + 1,
+    flexShrink: 1,
+    borderLeftWidth: 1,
+    borderColor: colors.divider,
+  },
+  keypadAlone: { flexDirection: 'row' },
 });

@@ -40,7 +40,7 @@ export function FormActions() {
         icon={Reset}
         title={t('calculator.reset')}
         onPress={() => {
-          raiseShield();
+          raiseShield('form');
           reset();
         }}
         style={styles.button}

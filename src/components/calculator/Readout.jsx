@@ -1,8 +1,9 @@
-import { memo } from 'react';
-import { StyleSheet, Text, View } from 'react-native';
+import { memo, useState } from 'react';
+import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { colors, fontSize, size, space, type, unitType } from '../../constants/theme';
 import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { useActions } from '../../hooks/useCalculatorActions';
+import { fitFont } from '../../hooks/useFittedFont';
 import { useLayout } from '../../hooks/useLayout';
 import { labelWithSymbol, resultLine } from '../../utils/form/text';
 import { Button } from '../ui/Button';
@@ -12,28 +13,36 @@ import { CopyLine } from './CopyLine';
 import { CautionTab, MessageApart } from './ReadoutMessages';
 import { ResultValue, rowOf } from './ResultValue';
 
-// Characters, with the unit's counted as half.
-const LONG_VALUE = { withProgram: 7, without: 10 };
+// Of one of a unit's characters, in dp.
+const UNIT_CHARACTER = 7;
+// The readout's height is fixed, so its text grows only this much with the system's.
+const MOST_SCALE = 1.1;
 
-const Headline = memo(function Headline({ id, alone }) {
-  const { caption, long } = useFormValue(({ lastSheet }) => {
+const Headline = memo(function Headline({ id, alone, width }) {
+  const scale = Math.min(useWindowDimensions().fontScale, MOST_SCALE);
+  const max = alone ? fontSize.headline : fontSize.value;
+  const { caption, fitted } = useFormValue(({ lastSheet }) => {
     const { label, symbol, value = '', suffix = '' } = rowOf(lastSheet, id) ?? {};
+    const limits = {
+      min: fontSize.smallest,
+      max,
+      padding: scale * UNIT_CHARACTER * (suffix.length + 1),
+    };
     return {
       caption: labelWithSymbol(label, symbol),
-      long:
-        value.length + suffix.length / 2 >
-        LONG_VALUE[lastSheet?.programs.length ? 'withProgram' : 'without'],
+      fitted: fitFont(value.length, width, scale, limits).fontSize,
     };
   });
   return (
     <View>
-      <Text maxFontSizeMultiplier={1.1} style={alone ? styles.label : styles.smallLabel}>
+      <Text maxFontSizeMultiplier={MOST_SCALE} style={alone ? styles.label : styles.smallLabel}>
         {caption}
       </Text>
       <ResultValue
         id={id}
         inReadout
-        style={alone && !long ? styles.value : styles.smallValue}
+        maxFontSizeMultiplier={MOST_SCALE}
+        style={[alone ? styles.value : styles.smallValue, fitted < max && { fontSize: fitted }]}
         unitStyle={styles.unit}
       />
     </View>
@@ -49,7 +58,7 @@ const selectHeadline = ({ evaluation, lastSheet, typing }) =>
 function Prompt() {
   const prompt = useFormValue(({ evaluation }) => evaluation.prompt);
   return (
-    <Text testID="prompt" maxFontSizeMultiplier={1.1} style={styles.prompt}>
+    <Text testID="prompt" maxFontSizeMultiplier={MOST_SCALE} style={styles.prompt}>
       {prompt}
     </Text>
   );
@@ -58,18 +67,25 @@ function Prompt() {
 function Headlines({ inRow, onPress }) {
   const { t } = useFormDisplay();
   const ids = useFormValue(selectHeadline);
+  const [width, setWidth] = useState(0);
   return (
     <CopyLine
       testID="readout"
       accessibilityHint={t('calculator.showResults')}
       textOf={headlineLines}
       onPress={onPress}
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.target}
     >
       <Isolated style={styles.target} contentStyle={[styles.headlines, inRow && styles.inRow]}>
         {ids.length === 0 && <Prompt />}
         {ids.map(id => (
-          <Headline key={id} id={id} alone={ids.length === 1} />
+          <Headline
+            key={id}
+            id={id}
+            alone={ids.length === 1}
+            width={inRow ? width / ids.length : width}
+          />
         ))}
       </Isolated>
     </CopyLine>
@@ -123,12 +139,13 @@ export function Readout({ width, onPress }) {
   const roomy = width >= size.twoColumnsFrom;
   return (
     <View style={styles.readout}>
-      <CautionTab />
+      {/* On a tablet the keypad stands at the left. */}
+      <CautionTab atRight={roomy} />
       <View style={[styles.row, sideways && inRow && styles.lowRow]}>
         <Headlines inRow={inRow} onPress={onPress} />
         <CopyButtons roomy={roomy} />
       </View>
-      <Text testID="reference-only" maxFontSizeMultiplier={1.1} style={styles.footer}>
+      <Text testID="reference-only" maxFontSizeMultiplier={MOST_SCALE} style={styles.footer}>
         {t('calculator.footer')}
       </Text>
       <MessageApart />
@@ -161,7 +178,7 @@ const styles = StyleSheet.create({
   smallValue: { ...type.value, color: colors.onReadout, lineHeight: 24, height: 24 },
   unit: { ...unitType, ...muted, fontSize: fontSize.smallCode },
   prompt: { ...type.label, lineHeight: 18, flexShrink: 1, color: colors.onReadout },
-  button: { width: '24%', maxWidth: 110, minHeight: 64, paddingHorizontal: 2 },
+  button: { width: '24%', minWidth: 70, maxWidth: 110, minHeight: 64, paddingHorizontal: 2 },
   wideButton: { width: 170 },
   footer: { ...type.caption, ...muted },
 });

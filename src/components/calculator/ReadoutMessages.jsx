@@ -8,13 +8,13 @@ import { FieldError } from '../ui/FieldFrame';
 import { Warning } from '../ui/icons';
 
 /** Names the cautions on the readout's edge, since their notices may be off screen. */
-export function CautionTab() {
+export function CautionTab({ atRight }) {
   const text = useFormValue(({ evaluation, display }) =>
     evaluation.sheet?.cautions.map(({ id }) => display.t(`cautions.${id}`)).join(' · '),
   );
   useAnnouncement(text);
   return text ? (
-    <View style={styles.tab}>
+    <View style={[styles.tab, atRight ? styles.right : styles.left]}>
       <Warning aria-hidden size={16} color={colors.caution} />
       <Text testID="readout-caution" maxFontSizeMultiplier={1.1} style={styles.caution}>
         {text}
@@ -46,7 +46,6 @@ export function MessageApart() {
 const styles = StyleSheet.create({
   tab: {
     position: 'absolute',
-    left: 0,
     bottom: '100%',
     maxWidth: '100%',
     flexDirection: 'row',
@@ -54,13 +53,13 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: space.md,
     paddingVertical: 1,
-    borderTopRightRadius: size.radius,
     borderTopWidth: 1,
-    borderRightWidth: 1,
     borderColor: colors.caution,
     backgroundColor: colors.cautionSurface,
     pointerEvents: 'none',
   },
+  left: { left: 0, borderRightWidth: 1, borderTopRightRadius: size.radius },
+  right: { right: 0, borderLeftWidth: 1, borderTopLeftRadius: size.radius },
   caution: { ...type.heading, flexShrink: 1, color: colors.caution },
   // A long message grows upward.
   cover: {

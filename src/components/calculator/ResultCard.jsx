@@ -1,8 +1,9 @@
-import { Fragment, memo } from 'react';
+import { memo } from 'react';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
-import { colors, size, space, type, unitType } from '../../constants/theme';
+import { colors, space, type, unitType } from '../../constants/theme';
 import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { resultLine } from '../../utils/form/text';
+import { roundTo } from '../../utils/numbers/maths';
 import { Card } from '../ui/Card';
 import { Isolated } from '../ui/Isolated';
 import { Notice } from '../ui/Notice';
@@ -14,24 +15,47 @@ function Aside({ id }) {
   return <Text style={styles.aside}>{text}</Text>;
 }
 
+// In dp, for a digit and for a character of a unit. The box grows in steps, so that few keys change it.
+const WIDTH = { digit: 13, unit: 8, step: 26 };
+
 function selectRow({ lastSheet, display }, id) {
   const index = lastSheet?.rows.findIndex(row => row.id === id);
-  const { label, symbol, group, aside, isText } = lastSheet?.rows[index] ?? {};
+  const {
+    label,
+    symbol,
+    value = '',
+    suffix = '',
+    group,
+    aside,
+    isText,
+  } = lastSheet?.rows[index] ?? {};
   const opensGroup = group && group !== lastSheet.rows[index - 1]?.group;
+  const width = WIDTH.digit * value.length + WIDTH.unit * suffix.length;
   return {
     label,
     symbol,
-    isText,
+    width: isText ? undefined : roundTo(Math.max(width, 2 * WIDTH.step + 1), WIDTH.step, 'up'),
     hasAside: Boolean(aside),
     heading: opensGroup && display.t(`groups.${group}`),
   };
 }
 
-const ResultRow = memo(function ResultRow({ id }) {
-  const { label, symbol, isText, hasAside, heading } = useFormValue(state => selectRow(state, id));
+/** With no `width` it is words, which may wrap. */
+function Value({ id, width, hasAside }) {
   const { fontScale } = useWindowDimensions();
-  // Words may wrap, so their row takes its height from them.
-  const Box = isText ? Fragment : Isolated;
+  const height = type.value.lineHeight + (hasAside ? type.strong.lineHeight : 0);
+  return width ? (
+    <Isolated style={{ width: width * fontScale, height: height * fontScale }}>
+      <ResultValue id={id} style={styles.value} unitStyle={styles.unit} />
+      {hasAside && <Aside id={id} />}
+    </Isolated>
+  ) : (
+    <ResultValue id={id} style={styles.words} />
+  );
+}
+
+const ResultRow = memo(function ResultRow({ id }) {
+  const { label, symbol, heading, ...value } = useFormValue(state => selectRow(state, id));
   return (
     <>
       {heading ? (
@@ -42,27 +66,13 @@ const ResultRow = memo(function ResultRow({ id }) {
       <CopyLine
         testID={`line-${id}`}
         textOf={sheet => rowOf(sheet, id) && resultLine(rowOf(sheet, id))}
-        style={isText ? [styles.ruled, styles.row] : styles.ruled}
+        style={styles.row}
       >
-        <Box
-          {...(!isText && {
-            style: { height: (hasAside ? size.field : size.target) * fontScale },
-            contentStyle: styles.row,
-          })}
-        >
-          <Text style={styles.label}>
-            {label}
-            {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
-          </Text>
-          <View style={styles.values}>
-            <ResultValue
-              id={id}
-              style={isText ? styles.words : styles.value}
-              unitStyle={styles.unit}
-            />
-            {hasAside && <Aside id={id} />}
-          </View>
-        </Box>
+        <Text style={styles.label}>
+          {label}
+          {symbol && <Text style={styles.symbol}>{` ${symbol}`}</Text>}
+        </Text>
+        <Value id={id} {...value} />
       </CopyLine>
     </>
   );
@@ -98,8 +108,8 @@ export function ResultCard() {
 const ruled = { paddingHorizontal: space.md, borderTopWidth: 1, borderColor: colors.divider };
 
 const styles = StyleSheet.create({
-  ruled,
   row: {
+    ...ruled,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -115,9 +125,8 @@ const styles = StyleSheet.create({
   label: { ...type.label, flex: 1 },
   waiting: { ...type.body, color: colors.textMuted, padding: space.md, paddingTop: 0 },
   symbol: { ...type.heading, color: colors.text },
-  values: { maxWidth: '78%' },
   value: { ...type.value, textAlign: 'right' },
-  words: { ...type.strong, textAlign: 'right' },
+  words: { ...type.strong, maxWidth: '78%', textAlign: 'right' },
   aside: { ...type.strong, color: colors.textMuted, textAlign: 'right' },
   unit: unitType,
 });

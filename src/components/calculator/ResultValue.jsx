@@ -16,7 +16,12 @@ function Digits({ id }) {
 }
 
 /** One result with its unit, or blank while there is none. Only the readout or its row has the test id. */
-export const ResultValue = memo(function ResultValue({ id, inReadout = false, style, unitStyle }) {
+export const ResultValue = memo(function ResultValue({
+  id,
+  inReadout = false,
+  unitStyle,
+  ...props
+}) {
   const { named, suffix } = useFormValue(({ evaluation: { sheet } }) => {
     const row = rowOf(sheet, id);
     return {
@@ -25,11 +30,7 @@ export const ResultValue = memo(function ResultValue({ id, inReadout = false, st
     };
   });
   return (
-    <Text
-      testID={named ? `result-${id}` : undefined}
-      style={style}
-      maxFontSizeMultiplier={inReadout ? 1.1 : undefined}
-    >
+    <Text {...props} testID={named ? `result-${id}` : undefined}>
       <Digits id={id} />
       <Text style={unitStyle}>{suffix}</Text>
     </Text>

@@ -5,6 +5,7 @@ import { SourceContext, useFormValue } from '../../hooks/formContext';
 import { PaneContext, usePane, useScrollPane } from '../../hooks/useScrollPane';
 import { Chart } from '../diagrams/Chart';
 import { InputGrid } from '../form/InputGrid';
+import { TapShield } from '../ui/TapShield';
 import { Explanation } from './Explanation';
 import { FormActions } from './FormActions';
 import { Programs } from './Programs';
@@ -72,6 +73,7 @@ const AboveTable = memo(function AboveTable({ withForm }) {
           </Section>
         </>
       )}
+      {withForm && <TapShield over="form" />}
     </View>
   );
 });

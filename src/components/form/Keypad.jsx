@@ -131,10 +131,12 @@ const GAP = 2;
 
 const styles = StyleSheet.create({
   keypad: { backgroundColor: colors.divider, padding: GAP, gap: GAP },
-  beside: { width: size.keypadBeside, alignSelf: 'flex-end' },
-  row: { flexDirection: 'row', gap: GAP },
+  beside: { width: size.keypadBeside },
+  row: { flexGrow: 1, flexDirection: 'row', gap: GAP },
   key: {
     flex: 1,
+    // Below 320 dp, as under a browser's zoom, all five must still show.
+    minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: size.radius,

@@ -2,7 +2,6 @@ import { Fragment, memo, useState } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import { colors, panel, size, space, type } from '../../constants/theme';
 import { useFormDisplay, useFormValue, useSession } from '../../hooks/formContext';
-import { useShieldOnChange } from '../../hooks/useShieldOnChange';
 import { dueError } from '../../utils/form/activeField';
 import { raiseShield } from '../../utils/navigation/tapShield';
 import { Button, IconButton } from '../ui/Button';
@@ -15,6 +14,12 @@ import { NumberField } from './NumberField';
 import { PartError } from './PartError';
 
 const rowIn = ({ evaluation }, list, index) => evaluation.partsById.get(list.id)?.rows[index];
+
+/** After such an action, another control lies under the finger. */
+const movingRows = action => () => {
+  raiseShield('form');
+  action();
+};
 
 function RowEditor({ list, index, id, fieldIds }) {
   const session = useSession();
@@ -90,7 +95,7 @@ const Row = memo(function Row({ list, index, open, canInsert, canDelete }) {
           testID={id}
           namedByText
           aria-expanded={open}
-          onPress={() => session.activate(fieldIds[0])}
+          onPress={movingRows(() => session.activate(fieldIds[0]))}
           style={styles.opener}
         >
           <Text style={styles.number}>{index + 1}</Text>
@@ -101,10 +106,7 @@ const Row = memo(function Row({ list, index, open, canInsert, canDelete }) {
             testID={`insert-${id}`}
             icon={InsertAbove}
             label={t('calculator.insertRow')}
-            onPress={() => {
-              raiseShield();
-              session.insertRow(list, index);
-            }}
+            onPress={movingRows(() => session.insertRow(list, index))}
           />
         )}
         {open && canDelete && (
@@ -112,10 +114,7 @@ const Row = memo(function Row({ list, index, open, canInsert, canDelete }) {
             testID={`delete-${id}`}
             icon={Trash}
             label={t('calculator.deleteRow')}
-            onPress={() => {
-              raiseShield();
-              session.deleteRow(list, index);
-            }}
+            onPress={movingRows(() => session.deleteRow(list, index))}
           />
         )}
       </View>
@@ -138,7 +137,6 @@ export function RowList({ input: list }) {
   if (activeRow !== undefined && activeRow !== lastRow) {
     setLastRow(activeRow);
   }
-  useShieldOnChange(activeRow);
   return (
     <>
       <FieldLabel label={label} />
@@ -157,7 +155,7 @@ export function RowList({ input: list }) {
           icon={Plus}
           title={t('calculator.addRow')}
           disabled={count >= list.max}
-          onPress={() => session.insertRow(list, count)}
+          onPress={movingRows(() => session.insertRow(list, count))}
           style={styles.add}
         />
       </View>

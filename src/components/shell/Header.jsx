@@ -26,7 +26,12 @@ export function Header({ title, subtitle, back, children }) {
         />
       )}
       <View style={[styles.titles, !back && styles.alone]}>
-        <Text role="heading" aria-level={1} style={subtitle ? styles.smallTitle : styles.title}>
+        <Text
+          role="heading"
+          maxFontSizeMultiplier={1.1}
+          aria-level={1}
+          style={subtitle ? styles.smallTitle : styles.title}
+        >
           {title}
         </Text>
         {subtitle && (

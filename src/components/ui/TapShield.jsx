@@ -1,11 +1,11 @@
 import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { isShieldRaised, subscribeToShield } from '../../utils/navigation/tapShield';
+import { shieldedPart, subscribeToShield } from '../../utils/navigation/tapShield';
 import { keepFocus } from './Touch';
 
 /** Stands last in its parent, and covers it. */
-export function TapShield() {
-  const raised = useSyncExternalStore(subscribeToShield, isShieldRaised);
+export function TapShield({ over = 'all' }) {
+  const raised = useSyncExternalStore(subscribeToShield, () => shieldedPart() === over);
   return (
     raised && (
       <View

@@ -45,7 +45,7 @@ const byListed = createSearch(TILES, listed);
 const bySize = query =>
   TILES.filter(({ id }) =>
     findCalculator(id).inputs.some(
-      ({ search }) => /\d/.test(query) && search?.(query, { standard: 'M' }).length > 0,
+      ({ search }) => /\d/.test(query) && search?.(query, {}).length > 0,
     ),
   );
 

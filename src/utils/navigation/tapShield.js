@@ -3,7 +3,7 @@
 import { DOUBLE_TAP_MS } from '../../constants/limits';
 
 const listeners = new Set();
-let [tapTimer, raised] = [undefined, false];
+let [tapTimer, raised] = [];
 
 function setRaised(now) {
   if (now !== raised) {
@@ -16,13 +16,14 @@ export function noteTap() {
   clearTimeout(tapTimer);
   tapTimer = setTimeout(() => {
     tapTimer = undefined;
-    setRaised(false);
+    setRaised(undefined);
   }, DOUBLE_TAP_MS);
 }
 
-export const raiseShield = () => setRaised(tapTimer !== undefined);
+/** `over` 'all', or over the 'form' alone, which leaves the keypad free. */
+export const raiseShield = over => tapTimer !== undefined && raised !== 'all' && setRaised(over);
 
-export const isShieldRaised = () => raised;
+export const shieldedPart = () => raised;
 
 export function subscribeToShield(listener) {
   listeners.add(listener);

@@ -11,9 +11,10 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
   const withSeparator = text => (separator === 'comma' ? text.replace(/\.(?=\d)/g, ',') : text);
 
   /** A guide figure, which more digits would make look exact. */
-  function estimate(value, quantity) {
+  function estimate(value, quantity, { padded } = {}) {
     const shown = roundToDigits(fromMetric(value, quantity, unit), RESULT_DIGITS);
-    return withSeparator(formatNumber(shown, 0, placesFor(shown, RESULT_DIGITS, 0)));
+    const places = placesFor(shown, RESULT_DIGITS, 0);
+    return withSeparator(formatNumber(shown, padded && shown ? places : 0, places));
   }
 
   function resultPlaces(shown, { whole, places, significant, fewestPlaces, ...rest }) {
@@ -31,7 +32,7 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
   function number(value, quantity) {
     const rules = QUANTITIES[quantity];
     if (rules.estimate) {
-      return estimate(value, quantity);
+      return estimate(value, quantity, { padded: true });
     }
     const shown = fromMetric(value, quantity, unit);
     const text = formatNumber(shown, ...resultPlaces(shown, rules));

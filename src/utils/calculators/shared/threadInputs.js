@@ -54,7 +54,7 @@ export function sizeInputs(standards, clears, choicesFor) {
     picker('size', ({ standard }) => (standard ? optionsOf(standard) : []), {
       narrow: true,
       clears,
-      search: (query, { standard }) =>
+      search: (query, { standard = standards[0] }) =>
         searchFrom(standard)(plainText(query).replace(CLASS_AT_END, '')),
       onChoose: ({ data: size }, { query }) => ({
         choices: size && { standard: size.standard, ...choicesFor?.(size, query) },
