@@ -104,7 +104,9 @@ test('Settings and Cutting edit the same max rpm, and a refused one changes neit
   expect(typed('maxRpm')).toBe('4000');
   await fill({ maxRpm: '900' });
   await focus('maxRpm');
-  await keys('90000');
+  await keys('9000');
+  await wait(1000);
+  await keys('0');
   await tap('tab-calculators');
   expect([typed('maxRpm'), text('result-rpm')]).toEqual(['900', '900 rpm']);
 });

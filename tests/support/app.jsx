@@ -2,6 +2,7 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import App from '../../src/App';
+import { keyFor } from './keypadKeys.mjs';
 import { createMemoryStorage } from './memoryStorage';
 
 beforeEach(() => {
@@ -51,20 +52,8 @@ export const write = (id, value) => fire(id, 'changeText', value);
 
 const reach = async id => has(id) || tap('more');
 
-const KEYS = {
-  '.': 'point',
-  '-': 'sign',
-  '+': 'plus',
-  '−': 'minus',
-  '×': 'times',
-  '/': 'divide',
-  ' ': 'space',
-  ':': 'colon',
-  '°': 'degree',
-};
-
 /** Taps `digits` into the active field on the keypad. */
-export const keys = digits => tap(...[...digits].map(key => `key-${KEYS[key] ?? key}`));
+export const keys = digits => tap(...[...digits].map(keyFor));
 
 export const focus = id => fire(`field-${id}`, 'focus');
 

@@ -1,3 +1,5 @@
+const cycles = { g71: 'G71 + G70', g72: 'G72 + G70', g76: 'G76' };
+
 export default {
   en: {
     name: 'Templates',
@@ -59,6 +61,7 @@ export default {
         c: 'C',
       },
     },
+    cycles,
     programs: {
       g71: 'G71 roughing, with G70',
       g72: 'G72 face roughing, with G70',
@@ -160,6 +163,7 @@ G76 cuts an external thread if it starts above the root, and an internal one if 
         c: '倒角',
       },
     },
+    cycles,
     programs: {
       g71: 'G71 粗车循环与 G70',
       g72: 'G72 端面粗车循环与 G70',

@@ -144,6 +144,7 @@ export function createSession(calculator, openingForm, openingContextFor) {
     current,
     form: () => form,
     isTyping: () => typing,
+    isEditing: id => id === active.id && !active.replaces,
     subscribe(listener) {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -43,7 +43,7 @@ export function copyAllText({ inputs, sheet }, display) {
 }
 
 /** The symbol alone, unless it is an axis, which could be a start or an end. */
-export const shortName = ({ label, symbol }) =>
+const shortName = ({ label, symbol }) =>
   /^[XYZ]$/.test(symbol) ? labelWithSymbol(label, symbol) : (symbol ?? label);
 
 const shortLine = row =>

@@ -17,7 +17,7 @@ export function extraKeyFor(quantity) {
 export const startsNumber = key => /^(\d|point)$/.test(key);
 
 /** The sign goes after a mark, as in "Z-20." */
-export const withSignFlipped = text =>
+const withSignFlipped = text =>
   text.replace(/^\s*([A-Za-z]*)([-−–－+]?) ?/, (_, mark, sign) =>
     sign && sign !== '+' ? mark : `${mark}-`,
   );

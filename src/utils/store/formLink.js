@@ -29,19 +29,24 @@ export function linkForm(session, store, calculator, { keepsInputs, followsUnit 
   const machineIds = machineFieldIds(calculator);
   let [state, form] = [store.getState(), session.form()];
   let machineEdits = {};
+  // The machine's values from before each field's present edit.
+  const settled = { ...state.settings };
   let [writing, following] = [false, false];
 
   function noteMachineEdits(before) {
     for (const id of machineIds.filter(each => form.fields[each] !== before.fields[each])) {
       if (form.fields[id]) {
         const { value = null, error } = session.current().evaluation.partsById.get(id);
-        machineEdits[id] = error ? undefined : value;
+        // On the way to a refused 40000, a pause may have stored 4000.
+        machineEdits[id] = error ? (settled[id] ?? null) : value;
       }
     }
   }
 
   function keepMachine() {
-    const edits = Object.entries(machineEdits).filter(([, value]) => value !== undefined);
+    const edits = Object.entries(machineEdits).filter(
+      ([id, value]) => value !== (state.settings[id] ?? null),
+    );
     machineEdits = {};
     if (edits.length > 0) {
       writing = true;
@@ -80,6 +85,9 @@ export function linkForm(session, store, calculator, { keepsInputs, followsUnit 
     // Only keys wait. A paste, a choice or Reset is stored at once.
     if (!session.isTyping() && !following) {
       inputs.flush();
+    }
+    for (const id of machineIds.filter(each => !session.isEditing(each))) {
+      settled[id] = state.settings[id];
     }
   }
 

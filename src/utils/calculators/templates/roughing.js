@@ -16,7 +16,7 @@ import {
 import { exceeds } from '../../numbers/maths';
 import { roundLength } from '../../numbers/units';
 import { maxRpmField } from '../../settings/machineForm';
-import { justUnder, refuseIf } from '../../text/messages';
+import { justUnder, message, refuseIf } from '../../text/messages';
 import { noseRadiusField } from '../shared/corner';
 import { checkSpeedRange, speedMaterialPicker } from '../shared/materialInputs';
 import { hasSlopeOrArc, POINTS, profileOf } from './profile';
@@ -133,7 +133,7 @@ export function computeRoughing(values, { machine, unit }) {
   const roughing = roughingOf(values, tip);
   const speed = rpm ? { rpm } : { vc, maxRpm };
   const outcome = {
-    results: { cycle: `${cycle.toUpperCase()} + G70`, ...roughingTime(roughing, speed) },
+    results: { cycle: message(`cycles.${cycle}`), ...roughingTime(roughing, speed) },
     headline: ['passes', 'time'],
     notices: [
       byPoints && checkCornerZ(part[0].z),

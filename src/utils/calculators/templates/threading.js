@@ -9,7 +9,7 @@ import {
   withinSpindle,
 } from '../../machining/slips';
 import { exceeds } from '../../numbers/maths';
-import { justOver, justUnder, refuseIf } from '../../text/messages';
+import { justOver, justUnder, message, refuseIf } from '../../text/messages';
 import { cutInputs } from '../shared/threadInputs';
 import { cutsOf, passTable, threadProgram } from '../shared/threadPrograms';
 
@@ -74,7 +74,12 @@ export function computeThreading(values, { machine }) {
   refuseIf(!TOOL_ANGLES.includes(toolAngle), 'toolAngle', 'toolAngle');
   const table = passTable(thread);
   const outcome = {
-    results: { cycle: 'G76', passes: table?.rows.length, lead, threadFeed: rpm * lead },
+    results: {
+      cycle: message('cycles.g76'),
+      passes: table?.rows.length,
+      lead,
+      threadFeed: rpm * lead,
+    },
     labels: { cycle: startX > endX ? 'externalThread' : 'internalThread', passes: 'threadPasses' },
     headline: ['passes', 'threadFeed'],
     notices,
