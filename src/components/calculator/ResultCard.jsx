@@ -1,5 +1,5 @@
 import { memo } from 'react';
-import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, Text, useWindowDimensions } from 'react-native';
 import { colors, space, type, unitType } from '../../constants/theme';
 import { useFormDisplay, useFormValue } from '../../hooks/formContext';
 import { resultLine } from '../../utils/form/text';
