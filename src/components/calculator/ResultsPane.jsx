@@ -1,7 +1,8 @@
-import { memo, useCallback, useDeferredValue, useImperativeHandle, useMemo, useRef } from 'react';
+import { memo, useCallback, useImperativeHandle, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { SourceContext, useFormValue } from '../../hooks/formContext';
+import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { PaneContext, usePane, useScrollPane } from '../../hooks/useScrollPane';
 import { Chart } from '../diagrams/Chart';
 import { InputGrid } from '../form/InputGrid';
@@ -38,10 +39,7 @@ function Stack({ index, children }) {
 const AboveTable = memo(function AboveTable({ withForm }) {
   const pane = usePane();
   // A form that opens with its keypad is drawn first, and what lies below it in the next frame.
-  const resultsDue = useDeferredValue(
-    true,
-    !withForm || pane.session.current().activeId === undefined,
-  );
+  const resultsDue = useAfterFirstFrame(withForm && pane.session.current().activeId !== undefined);
   return (
     <View ref={pane.contentRef} collapsable={false} style={styles.sides}>
       <View testID="form" onLayout={pane.section(INPUTS).onLayout} style={styles.stack}>

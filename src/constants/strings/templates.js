@@ -13,7 +13,7 @@ export default {
       pointColumns: {
         x: 'Diameter',
         z: 'Position',
-        angle: 'Angle, in place of X or Z',
+        angle: 'In place of X or Z: angle',
         corner: 'Radius or chamfer',
       },
       externalThread: 'External thread',
@@ -115,7 +115,7 @@ G76 cuts an external thread if it starts above the root, and an internal one if 
       pointColumns: {
         x: '直径',
         z: '位置',
-        angle: '与轴线夹角（代替 X 或 Z）',
+        angle: '代替 X 或 Z：与轴线夹角',
         corner: '圆角或倒角',
       },
       externalThread: '外螺纹',
