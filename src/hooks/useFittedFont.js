@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { clamp } from '../utils/numbers/maths';
 
@@ -18,17 +18,4 @@ export function useFittedFont(length, limits) {
   const [width, setWidth] = useState(0);
   const onLayout = useCallback(({ nativeEvent }) => setWidth(nativeEvent.layout.width), []);
   return { ...fitFont(length, width, fontScale, limits), onLayout };
-}
-
-/** The same for a view that is measured only for text longer than `alwaysFits`, which most is not. */
-export function useMeasuredFont(viewRef, length, limits) {
-  const { fontScale, width: windowWidth } = useWindowDimensions();
-  const [width, setWidth] = useState(0);
-  const long = length > limits.alwaysFits;
-  useEffect(() => {
-    if (long) {
-      viewRef.current.measure((_, __, measured) => setWidth(measured));
-    }
-  }, [long, viewRef, windowWidth]);
-  return fitFont(length, long ? width : 0, fontScale, limits).fontSize;
 }

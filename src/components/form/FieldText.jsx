@@ -2,11 +2,11 @@ import { memo, useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, fontSize, space, type } from '../../constants/theme';
 import { useFormValue, useSession } from '../../hooks/formContext';
-import { useMeasuredFont } from '../../hooks/useFittedFont';
+import { useFittedFont } from '../../hooks/useFittedFont';
 import { noteTap } from '../../utils/navigation/tapShield';
 import { placeCaret, selectAll, tapProps } from '../../utils/platform/selectText';
 
-const FIT = { min: fontSize.smallCode, max: fontSize.input, padding: space.md, alwaysFits: 5 };
+const FIT = { min: fontSize.smallest, max: fontSize.input, padding: space.md + space.xs };
 
 function selectText({ evaluation, display, activeId, replacing, keyed }, id) {
   const { text = '', fallback, optional, repeats, input } = evaluation.partsById.get(id) ?? {};
@@ -30,7 +30,7 @@ export const FieldText = memo(function FieldText({ id, name, invalid }) {
   const { text, defaultText, hint, active, replacing, keyed } = useFormValue(state =>
     selectText(state, id),
   );
-  const fitted = useMeasuredFont(box, text.length || (defaultText?.length ?? 0), FIT);
+  const fitted = useFittedFont(text.length || (defaultText?.length ?? 0), FIT);
 
   useEffect(() => {
     const input = box.current;
@@ -78,10 +78,11 @@ export const FieldText = memo(function FieldText({ id, name, invalid }) {
       autoComplete="off"
       autoCorrect={false}
       disableFullscreenUI
+      onLayout={fitted.onLayout}
       style={[
         styles.input,
         text === '' && !defaultText && styles.empty,
-        fitted < FIT.max && { fontSize: fitted },
+        fitted.fontSize < FIT.max && { fontSize: fitted.fontSize },
       ]}
     />
   );
