@@ -6,7 +6,12 @@ const exactly = text => new RegExp(`^${text.replace(/[^\w ]/g, '[$&]')}$`);
 export function driver(page) {
   // Screens lower in the stack stay in the page, hidden. A blank result has no size.
   const find = id => page.getByTestId(id).filter({ visible: true });
-  const has = async id => (await find(id).count()) > 0;
+  const settled = () => page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+
+  async function has(id) {
+    await settled();
+    return (await find(id).count()) > 0;
+  }
 
   async function tap(...ids) {
     for (const id of ids) {
@@ -14,7 +19,7 @@ export function driver(page) {
       if (String(id).startsWith('tab-') && !(await has(id)) && (await has('key-done'))) {
         await tap('key-done');
       }
-      await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+      await settled();
       await find(id).first().tap();
     }
   }
