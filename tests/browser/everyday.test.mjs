@@ -93,16 +93,21 @@ appTest('after a pick, a keyboard types into the field that the keypad is on', {
   assert.equal(await app.typed('diameter'), '50');
 });
 
-async function doubleTap(app, id) {
-  await app.page.waitForTimeout(400);
-  const { x, y, width, height } = await app.find(id).first().boundingBox();
+/** The page's clock stands still, so that a busy machine cannot pull the two taps apart. */
+async function doubleTap({ page, find }, id) {
+  await page.getByTestId('tap-shield').first().waitFor({ state: 'detached' });
+  const { x, y, width, height } = await find(id).first().boundingBox();
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
   for (const gap of [120, 400]) {
-    await app.page.touchscreen.tap(x + 0.75 * width, y + height / 2);
-    await app.page.waitForTimeout(gap);
+    await page.touchscreen.tap(x + 0.75 * width, y + height / 2);
+    await page.clock.runFor(gap);
   }
+  await page.clock.resume();
 }
 
 appTest('a double tap does not reach what its first half brought up', {}, async app => {
+  await app.page.clock.install();
+  await app.page.waitForTimeout(1000);
   await doubleTap(app, 'tile-cutting');
   await doubleTap(app, 'key-2');
   await app.tap('key-next', 'key-5');
