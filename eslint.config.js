@@ -25,6 +25,14 @@ module.exports = [
     rules: {
       'react-native/no-unused-styles': 'error',
       'react/react-in-jsx-scope': 'off',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > :matches(JSXText[value=/\\S/], JSXExpressionContainer[expression.type='Literal'])",
+          message: 'A phone objects to text outside a Text, which a browser lets pass.',
+        },
+      ],
     },
     languageOptions: { globals: { TextEncoder: 'readonly' } },
   },

@@ -2,7 +2,6 @@ import { memo, useCallback, useImperativeHandle, useMemo, useRef } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { space } from '../../constants/theme';
 import { SourceContext, useFormValue } from '../../hooks/formContext';
-import { useAfterFirstFrame } from '../../hooks/useAfterFirstFrame';
 import { PaneContext, usePane, useScrollPane } from '../../hooks/useScrollPane';
 import { Chart } from '../diagrams/Chart';
 import { InputGrid } from '../form/InputGrid';
@@ -38,8 +37,6 @@ function Stack({ index, children }) {
 
 const AboveTable = memo(function AboveTable({ withForm }) {
   const pane = usePane();
-  // A form that opens with its keypad is drawn first, and what lies below it in the next frame.
-  const resultsDue = useAfterFirstFrame(withForm && pane.session.current().activeId !== undefined);
   return (
     <View ref={pane.contentRef} collapsable={false} style={styles.sides}>
       <View testID="form" onLayout={pane.section(INPUTS).onLayout} style={styles.stack}>
@@ -51,26 +48,21 @@ const AboveTable = memo(function AboveTable({ withForm }) {
           </SourceContext>
         )}
       </View>
-      {resultsDue && (
-        <>
-          {' '}
-          <Stack index={RESULTS}>
-            <ResultCard />
-          </Stack>
-          <Stack index={NOTICES}>
-            <Notices />
-          </Stack>
-          <Stack index={PROGRAMS}>
-            <Programs />
-          </Stack>
-          <Stack index={CHART}>
-            <Chart />
-          </Stack>
-          <Section index={TABLE_HEAD}>
-            <TableHead />
-          </Section>
-        </>
-      )}
+      <Stack index={RESULTS}>
+        <ResultCard />
+      </Stack>
+      <Stack index={NOTICES}>
+        <Notices />
+      </Stack>
+      <Stack index={PROGRAMS}>
+        <Programs />
+      </Stack>
+      <Stack index={CHART}>
+        <Chart />
+      </Stack>
+      <Section index={TABLE_HEAD}>
+        <TableHead />
+      </Section>
       {withForm && <TapShield over="form" />}
     </View>
   );
