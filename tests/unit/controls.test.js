@@ -1,29 +1,14 @@
 import fc from 'fast-check';
 import { createWords } from '../../src/utils/gcode/words';
 import { anyUnit, calculate, CONTROL_IDS, decimal } from '../support/calculate';
+import * as cycleJobs from '../support/cycleJobs';
 import { profiles } from '../support/profiles';
 import { readProgram } from '../support/readProgram';
 import { faultsOf } from '../support/wordFormats';
 
-const STEP = {
-  startX: 52,
-  startZ: 2,
-  endX: 40,
-  endZ: -30,
-  depth: 2,
-  retract: 0.5,
-  allowanceX: 0.4,
-  allowanceZ: 0.1,
-  feed: 0.25,
-  rpm: 600,
-};
+const STEP = { ...cycleJobs.STEP, rpm: 600 };
 const THREAD = {
-  startX: 24,
-  startZ: 5,
-  endX: 18.16,
-  endZ: -20,
-  threadDepth: 0.92,
-  lead: 1.5,
+  ...cycleJobs.THREAD,
   rpm: 800,
   firstCut: 0.6,
   smallestCut: 0.1,

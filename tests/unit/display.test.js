@@ -56,7 +56,8 @@ test.each([
   [{ unit: 'inch' }, 49.4033, 'torque', '36.4 lbf·ft'],
   [{ language: 'zh' }, 800, 'rpm', '800 r/min'],
 ])('with %j, %d as %s shows as %s', (settings, value, quantity, text) => {
-  expect(displayFor(settings).amount(value, quantity)).toBe(text);
+  const { number, suffix } = displayFor(settings);
+  expect(number(value, quantity) + suffix(quantity)).toBe(text);
 });
 
 test.each([

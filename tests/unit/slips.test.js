@@ -1,18 +1,7 @@
 import { calculate } from '../support/calculate';
+import { STEP, THREAD } from '../support/cycleJobs';
 
 const CUT = { vc: 200, diameter: 50 };
-const STEP = {
-  startX: 52,
-  startZ: 2,
-  endX: 40,
-  endZ: -30,
-  depth: 2,
-  retract: 0.5,
-  allowanceX: 0.4,
-  allowanceZ: 0.1,
-  feed: 0.25,
-};
-const THREAD = { startX: 24, startZ: 5, endX: 18.16, endZ: -20, threadDepth: 0.92, lead: 1.5 };
 const FILLET = { diameter: 30, shoulderDiameter: 40, faceZ: -20, radius: 3 };
 const [G72, G76, M20] = [{ cycle: 'g72' }, { cycle: 'g76' }, { size: 'M20x2.5' }];
 const NPT = { standard: 'NPT', size: '1/2-14 NPT' };

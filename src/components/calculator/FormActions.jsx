@@ -9,13 +9,11 @@ import { Bookmark, Reset, Star } from '../ui/icons';
 
 export function FormActions() {
   const { openSaveDialog, reset } = useActions();
-  const { id, t, disabled } = useFormValue(
-    ({ calculator, display, evaluation, lastSheet, typing }) => ({
-      id: calculator.id,
-      t: display.t,
-      disabled: !(evaluation.sheet || (typing && lastSheet)),
-    }),
-  );
+  const { id, t, disabled } = useFormValue(({ calculator, display, steadySheet }) => ({
+    id: calculator.id,
+    t: display.t,
+    disabled: !steadySheet,
+  }));
   const [pinned, togglePin] = useFavorite(id);
   return (
     <View style={styles.row}>

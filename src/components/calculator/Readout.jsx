@@ -52,8 +52,7 @@ const Headline = memo(function Headline({ id, alone, width }) {
 const headlineLines = sheet => sheet.headline.map(resultLine).join('\n');
 
 /** Through a half-typed value the headline only goes blank. The prompt comes at a pause. */
-const selectHeadline = ({ evaluation, lastSheet, typing }) =>
-  (evaluation.sheet ?? (typing ? lastSheet : undefined))?.headline.map(({ id }) => id) ?? [];
+const selectHeadline = ({ steadySheet }) => steadySheet?.headline.map(({ id }) => id) ?? [];
 
 function Prompt() {
   const prompt = useFormValue(({ evaluation }) => evaluation.prompt);
@@ -93,10 +92,10 @@ function Headlines({ inRow, onPress }) {
 }
 
 // A button dims at a pause, and not for each half-typed value. Either way it copies nothing stale.
-const selectButtons = ({ evaluation: { sheet }, lastSheet, typing, display }) => ({
+const selectButtons = ({ lastSheet, steadySheet, display }) => ({
   t: display.t,
   programId: lastSheet?.programs[0]?.id,
-  disabled: !(sheet || (typing && lastSheet)),
+  disabled: !steadySheet,
 });
 
 function CopyButtons({ roomy }) {

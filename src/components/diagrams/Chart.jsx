@@ -8,12 +8,10 @@ const EXPECTED = { width: 320, height: 200 };
 
 /** It keeps its last picture through a half-typed value, and is blank after that. */
 function LivePicture({ size }) {
-  const { display, ...chart } = useFormValue(
-    ({ evaluation, lastSheet, typing, display: shown }) => ({
-      ...(evaluation.sheet ?? (typing ? lastSheet : undefined))?.chart,
-      display: shown,
-    }),
-  );
+  const { display, ...chart } = useFormValue(({ steadySheet, display: shown }) => ({
+    ...steadySheet?.chart,
+    display: shown,
+  }));
   return chart.kind && <Picture scene={SCENES[chart.kind](chart, size, display)} size={size} />;
 }
 

@@ -11,6 +11,7 @@ import {
 } from '../form/declare';
 import { operation } from '../gcode/operations';
 import { solveTaper } from '../geometry/solveTaper';
+import { clearOfBore } from '../machining/cycleDefaults';
 import { checkCornerZ } from '../machining/slips';
 import { roundLength, toMetric } from '../numbers/units';
 import { caution, message, note } from '../text/messages';
@@ -64,10 +65,8 @@ function contour({ large, small, length }, { side, startZ, noseRadius }) {
 }
 
 function toolPath({ bore, start, end, tip }, noseRadius = 0, unit) {
-  // A bar has little room behind it in a small bore.
-  const inside = end.x - Math.min(1, end.x / 10);
   const clearX = bore
-    ? roundLength(inside, unit, { mm: 0.01, inch: 0.001 }, 'down')
+    ? roundLength(clearOfBore(end.x), unit, { mm: 0.01, inch: 0.001 }, 'down')
     : end.x + 2 * CLEARANCE;
   const clearZ = Math.max(start.z, 0) + CLEARANCE;
   return {

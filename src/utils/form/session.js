@@ -52,6 +52,8 @@ export function createSession(calculator, openingForm, openingContextFor) {
         display: evaluation.context.display,
         evaluation,
         lastSheet,
+        // What dims or goes blank at a pause, and not for each half-typed value, reads this one.
+        steadySheet: typing ? lastSheet : evaluation.sheet,
         lastValues,
         activeId: active.id,
         replacing: active.replaces && activations,

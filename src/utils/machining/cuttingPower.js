@@ -1,5 +1,5 @@
 const MOTOR_EFFICIENCY = 0.8;
-const USUAL_MC = 0.25;
+export const USUAL_MC = 0.25;
 
 /** Kienzle's specific cutting force in N/mm², at a feed in mm/rev. NaN for a material with no kc1. */
 export const cuttingForceOf = ({ kc1, mc = USUAL_MC }, feed) => kc1 * feed ** -mc;

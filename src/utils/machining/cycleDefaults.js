@@ -26,10 +26,12 @@ export const startZFor = (rpm, lead, unit) =>
   roundLength(Math.max(2, 2 * lead, runInFor(rpm, lead)), unit, WHOLE_STEPS, 'up');
 
 /** A bar has little room behind it in a small bore. */
+export const clearOfBore = diameter => diameter - Math.min(1, diameter / 10);
+
 export const startXFor = ({ crest, pitch, external }, unit) =>
   external
     ? roundLength(crest + Math.max(2, pitch), unit, { mm: 0.5, inch: 0.05 }, 'up')
-    : roundLength(crest - Math.min(1, crest / 10), unit, { mm: 0.1, inch: 0.005 }, 'down');
+    : roundLength(clearOfBore(crest), unit, { mm: 0.1, inch: 0.005 }, 'down');
 
 const roundCut = (cut, unit) => roundLength(cut, unit, cut < 0.03 ? FINE_STEPS : CUT_STEPS, 'down');
 

@@ -97,7 +97,6 @@ export function createDisplay({ t, language, unit, decimals, separator }) {
     unitOf,
     suffix,
     message,
-    amount: (value, quantity) => number(value, quantity) + suffix(quantity),
     /** A value that a unit switch puts into a field. */
     converted: (value, quantity) =>
       exact(value, quantity, { fewest: QUANTITIES[quantity].mm === 'mm' ? decimals : 0 }),

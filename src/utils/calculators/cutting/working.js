@@ -1,3 +1,4 @@
+import { USUAL_MC } from '../../machining/cuttingPower';
 import { amount, message } from '../../text/messages';
 
 const QUANTITY_OF = {
@@ -21,7 +22,7 @@ export function working(values, found, clamped, { unit, machine }) {
   const knee = Math.min(Math.max(found.clampDiameter ?? 0, toDiameter), diameter);
   const numbers = { ...values, ...found, knee, kc1: material.kc1, machinePower: machine.power };
   const params = {
-    mc: amount(material.mc ?? 0.25, 'ratio'),
+    mc: amount(material.mc ?? USUAL_MC, 'ratio'),
     ...Object.fromEntries(
       Object.entries(QUANTITY_OF).flatMap(([quantity, ids]) =>
         ids
